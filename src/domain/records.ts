@@ -1,0 +1,75 @@
+/**
+ * The user's records, in the shape in which they are stored, synced and exported.
+ * At runtime a record may also hold fields written by a sibling app; edits spread the
+ * previous record so that those fields survive.
+ */
+
+export interface InventoryItem {
+  type: 'inventoryItem';
+  ingredientId: string;
+  owned: boolean;
+  updatedAt: string;
+  deleted: boolean;
+}
+
+export interface RecipeMark {
+  type: 'recipeMark';
+  recipeId: string;
+  flagged: boolean;
+  favorite: boolean;
+  updatedAt: string;
+}
+
+export interface RecipeList {
+  type: 'recipeList';
+  id: string;
+  name: string;
+  recipeIds: string[];
+  servingsByRecipeId?: Record<string, number> | null;
+  createdAt: string;
+  updatedAt: string;
+  deleted: boolean;
+}
+
+export const JOURNAL_KINDS = ['made', 'comment', 'like', 'dislike'] as const;
+export type JournalKind = (typeof JOURNAL_KINDS)[number];
+
+export interface JournalEntry {
+  type: 'journalEntry';
+  id: string;
+  recipeId: string;
+  kind: JournalKind;
+  text?: string | null;
+  /** When the punch was made, if the user dated the entry. `createdAt` never changes. */
+  occurredAt?: string | null;
+  servings?: number | null;
+  photoId?: string | null;
+  createdAt: string;
+  updatedAt: string;
+  deleted: boolean;
+}
+
+export type UserRecord = InventoryItem | RecipeMark | RecipeList | JournalEntry;
+export type RecordType = UserRecord['type'];
+export type RecordOfType<Type extends RecordType> = Extract<UserRecord, { type: Type }>;
+
+export function getRecordKey(record: UserRecord): string {
+  switch (record.type) {
+    case 'inventoryItem':
+      return record.ingredientId;
+    case 'recipeMark':
+      return record.recipeId;
+    case 'recipeList':
+    case 'journalEntry':
+      return record.id;
+  }
+}
+
+export function buildRecordId(type: RecordType, key: string): string {
+  return `${type}/${key}`;
+}
+
+/** A record's identity is its type and its key. */
+export function getRecordId(record: UserRecord): string {
+  return buildRecordId(record.type, getRecordKey(record));
+}
