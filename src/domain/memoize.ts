@@ -1,0 +1,11 @@
+/** Caches by argument identity and never evicts, so pass only catalog entries or their ids. */
+export function memoize<Key, Value extends object>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    const value = valuesByKey.get(key) ?? computeValue(key);
+    valuesByKey.set(key, value);
+    return value;
+  };
+}

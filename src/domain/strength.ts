@@ -1,0 +1,34 @@
+import type { Recipe } from '../catalog/types';
+import type { UnitSystem } from './measures';
+import { memoize } from './memoize';
+import { computeRecipeBalance } from './recipeBalance';
+
+export const STRENGTHS = ['alcoholFree', 'light', 'strong'] as const;
+export type Strength = (typeof STRENGTHS)[number];
+
+/** The usual labeling limit for an alcohol-free drink. */
+const MIN_ALCOHOLIC_ABV_PERCENT = 0.5;
+/** About the strength of table wine. */
+export const MIN_STRONG_ABV_PERCENT = 12;
+
+/** Alcohol in a US standard drink and in a metric unit. */
+const ALCOHOL_ML_PER_DRINK: Record<UnitSystem, number> = { us: 17.7, metric: 10 };
+
+export const getRecipeBalance = memoize((recipe: Recipe) => computeRecipeBalance(recipe));
+
+/** The ABV as shown: a whole percentage, estimated before ice melts. */
+export function getRoundedAbvPercent(recipe: Recipe): number {
+  return Math.round(getRecipeBalance(recipe).abvPercent);
+}
+
+export function getRecipeStrength(recipe: Recipe): Strength {
+  if (getRecipeBalance(recipe).abvPercent < MIN_ALCOHOLIC_ABV_PERCENT) return 'alcoholFree';
+  // Compares the rounded value, so that two recipes shown with one ABV have one class.
+  return getRoundedAbvPercent(recipe) < MIN_STRONG_ABV_PERCENT ? 'light' : 'strong';
+}
+
+/** US standard drinks or metric units in one serving, to one decimal. */
+export function getDrinksPerServing(recipe: Recipe, unitSystem: UnitSystem): number {
+  const drinks = getRecipeBalance(recipe).alcoholMlPerServing / ALCOHOL_ML_PER_DRINK[unitSystem];
+  return Math.round(drinks * 10) / 10;
+}
