@@ -73,3 +73,19 @@ export function buildRecordId(type: RecordType, key: string): string {
 export function getRecordId(record: UserRecord): string {
   return buildRecordId(record.type, getRecordKey(record));
 }
+
+export function isTombstone(record: UserRecord): boolean {
+  return record.type !== 'recipeMark' && record.deleted;
+}
+
+/** The conflict rule. Timestamps may carry any UTC offset, so they do not compare as strings. */
+export function isStrictlyLater(record: UserRecord, other: UserRecord): boolean {
+  return Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
+}
+
+/** The photo that `record` displays. A tombstone keeps its `photoId` for Undo, but uses none. */
+export function getUsedPhotoId(record: UserRecord): string | undefined {
+  return record.type === 'journalEntry' && !record.deleted
+    ? (record.photoId ?? undefined)
+    : undefined;
+}
