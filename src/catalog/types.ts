@@ -45,6 +45,12 @@ export interface RecipeLine {
   optional: boolean;
   /** How the ingredient is prepared or used. Holds no amount, because recipes scale. */
   note?: string;
+  /**
+   * Fraction of the line's liquid, sugar and acid that reaches the bowl; 1 when absent. It is 0
+   * for fruit that gives only its peel, and below 1 for slices, strained curds or a reduction.
+   * It affects the computed balance only, never the amount that is shown or bought.
+   */
+  yieldFraction?: number;
 }
 
 export interface PreparationStep {
@@ -94,6 +100,8 @@ export interface Ingredient {
   /** Permanent, because user records refer to it. */
   id: string;
   name: string;
+  /** Present on ingredients counted in pieces: the form of `name` for a quantity of 1 or less. */
+  singularName?: string;
   /** True when `name` keeps its capital letter inside a sentence, as "Batavia arrack" does. */
   hasProperName?: boolean;
   category: IngredientCategory;
@@ -103,6 +111,7 @@ export interface Ingredient {
   aliases: string[];
   allergens: Allergen[];
   abvPercent?: number;
+  /** For a dry ingredient, per 100 ml as measured in a cup. */
   sugarGramsPer100Ml?: number;
   acidPercent?: number;
   /** Juice of one fruit, or volume of one egg. */
