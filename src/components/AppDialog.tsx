@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { createStylesHook } from '../theme/appTheme';
+import { radii } from '../theme/metrics';
+import { AppButton, type ButtonVariant } from './AppButton';
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+import { Overlay } from './Overlay';
+
+export interface DialogAction {
+  label: string;
+  variant?: ButtonVariant;
+  isBusy?: boolean;
+  onPress: () => void;
+}
+
+interface AppDialogProps {
+  title: string;
+  message?: string;
+  actions: readonly DialogAction[];
+  dismissLabel?: string;
+  onDismiss: () => void;
+  /** Form fields. With fields, a tap on the backdrop does not dismiss, so it drops no text. */
+  children?: ReactNode;
+}
+
+/** Open while mounted. */
+export function AppDialog({
+  title,
+  message,
+  actions,
+  dismissLabel,
+  onDismiss,
+  children,
+}: AppDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cancelAction: DialogAction = {
+    label: dismissLabel ?? t('common.cancel'),
+    variant: 'outlined',
+    onPress: onDismiss,
+  };
+  const hasStackedButtons = actions.length > 1;
+  const buttons = hasStackedButtons ? [...actions, cancelAction] : [cancelAction, ...actions];
+
+  return (
+    <Overlay label={title}>
+      <Dialog
+        visible
+        dismissable={children === undefined}
+        dismissableBackButton
+        onDismiss={onDismiss}
+        style={styles.dialog}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+          <View style={styles.body}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText tone="neutral">{message}</AppText>}
+            {children}
+            <View style={[styles.buttons, !hasStackedButtons && layoutStyles.wrappingRow]}>
+              {buttons.map((button) => (
+                <AppButton key={button.label} isSmall style={layoutStyles.grow} {...button} />
+              ))}
+            </View>
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    dialog: {
+      width: '88%',
+      maxWidth: 380,
+      maxHeight: '92%',
+      alignSelf: 'center',
+      borderRadius: radii.sheet,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    // Cancels the top margin that Paper gives to a dialog's first child.
+    scrollView: { marginTop: 0 },
+    body: { gap: 12, padding: 22 },
+    buttons: { gap: 8, marginTop: 6 },
+  }),
+);
