@@ -1,6 +1,7 @@
 import { getIngredient, ingredients } from '../catalog';
 import type { Ingredient } from '../catalog/types';
 import { ML_PER_UNIT } from './measures';
+import { memoize } from './memoize';
 
 /** What a host makes a liquid from: lemons for lemon juice, sugar for simple syrup. */
 export interface IngredientSource {
@@ -22,14 +23,9 @@ function buildSource(ingredient: Ingredient, product: Ingredient): IngredientSou
   return undefined;
 }
 
-const sourcesByProductId = new Map(
+/** Empty for an ingredient that is bought as it is. */
+export const getIngredientSources = memoize((ingredientId: string): readonly IngredientSource[] =>
   ingredients
-    .flatMap((ingredient) =>
-      ingredient.implies.map((id) => [id, buildSource(ingredient, getIngredient(id))] as const),
-    )
-    .filter(([, source]) => source),
+    .filter((ingredient) => ingredient.implies.includes(ingredientId))
+    .flatMap((ingredient) => buildSource(ingredient, getIngredient(ingredientId)) ?? []),
 );
-
-export function findIngredientSource(ingredientId: string): IngredientSource | undefined {
-  return sourcesByProductId.get(ingredientId);
-}

@@ -1,6 +1,6 @@
 import { ingredients, recipes } from '../catalog';
 import type { Ingredient, Recipe } from '../catalog/types';
-import { findIngredientSource } from './ingredientSources';
+import { getIngredientSources } from './ingredientSources';
 import {
   coversIngredient,
   type EffectiveInventory,
@@ -36,7 +36,7 @@ for (const ingredient of ingredients) {
 /** Of two equally useful purchases, lemons precede lemon juice, and brandy precedes Cognac. */
 function compareSuggestions(first: PurchaseSuggestion, second: PurchaseSuggestion): number {
   const getTieRank = ({ ingredient: { id } }: PurchaseSuggestion): number =>
-    findIngredientSource(id) ? ingredients.length : getImpliedIngredientIds(id).length;
+    getIngredientSources(id).length > 0 ? ingredients.length : getImpliedIngredientIds(id).length;
   return (
     second.unlockedRecipes.length - first.unlockedRecipes.length ||
     getTieRank(first) - getTieRank(second)

@@ -1,7 +1,11 @@
 import type { Recipe } from '../catalog/types';
 import type { UnitSystem } from './measures';
 import { memoize } from './memoize';
-import { computeRecipeBalance } from './recipeBalance';
+import {
+  computeRecipeBalance,
+  ML_ALCOHOL_PER_METRIC_UNIT,
+  ML_ALCOHOL_PER_US_DRINK,
+} from './recipeBalance';
 
 export const STRENGTHS = ['alcoholFree', 'light', 'strong'] as const;
 export type Strength = (typeof STRENGTHS)[number];
@@ -11,10 +15,12 @@ const MIN_ALCOHOLIC_ABV_PERCENT = 0.5;
 /** About the strength of table wine. */
 export const MIN_STRONG_ABV_PERCENT = 12;
 
-/** Alcohol in a US standard drink and in a metric unit. */
-const ALCOHOL_ML_PER_DRINK: Record<UnitSystem, number> = { us: 17.7, metric: 10 };
+const ALCOHOL_ML_PER_DRINK: Record<UnitSystem, number> = {
+  us: ML_ALCOHOL_PER_US_DRINK,
+  metric: ML_ALCOHOL_PER_METRIC_UNIT,
+};
 
-export const getRecipeBalance = memoize((recipe: Recipe) => computeRecipeBalance(recipe));
+export const getRecipeBalance = memoize(computeRecipeBalance);
 
 /** The ABV as shown: a whole percentage, estimated before ice melts. */
 export function getRoundedAbvPercent(recipe: Recipe): number {
