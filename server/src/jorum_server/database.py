@@ -1,0 +1,59 @@
+"""The engine, transactions and the declarative base."""
+
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+from typing import Any, ClassVar
+
+from sqlalchemy import BigInteger, DateTime, MetaData, Text, event
+from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
+
+from jorum_server.config import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), int: BigInteger, str: Text}
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Create an engine in autocommit mode; `begin_transaction` groups several statements.
+
+    Most requests run single statements, where BEGIN and COMMIT would triple the round trips.
+    """
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself, so libpq options such as sslmode work.
+        connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        isolation_level="AUTOCOMMIT",
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=CONNECT_TIMEOUT_SECONDS,
+        # Parameters hold journal text, which must not reach the logs through an exception.
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(_dbapi: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, without a ping's round trip."""
+    driver_connection: Any = entry.driver_connection
+    if driver_connection.is_closed():
+        raise DisconnectionError
+
+
+def begin_transaction(engine: AsyncEngine) -> AbstractAsyncContextManager[AsyncConnection]:
+    return engine.execution_options(isolation_level="READ COMMITTED").begin()

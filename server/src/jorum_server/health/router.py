@@ -1,0 +1,22 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from jorum_server.dependencies import EngineDep
+from jorum_server.errors import describe_errors
+from jorum_server.schemas import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class HealthResponse(ApiModel):
+    status: Literal["ok"]
+
+
+@router.get("/health", responses=describe_errors())
+async def get_health(engine: EngineDep) -> HealthResponse:
+    """Answer 200 when the database answers."""
+    async with engine.connect() as connection:
+        await connection.execute(select(1))
+    return HealthResponse(status="ok")

@@ -1,0 +1,29 @@
+from typing import Annotated
+
+from pydantic import Field, ValidateAs
+
+from jorum_server.limits import MAX_PUSH_RECORDS
+from jorum_server.schemas import ApiModel
+from jorum_server.sync.records import Record, RecordRow, Timestamp, build_record_row
+
+
+class PushRequest(ApiModel):
+    records: Annotated[
+        list[Annotated[RecordRow, ValidateAs(Record, build_record_row)]],
+        Field(max_length=MAX_PUSH_RECORDS),
+    ]
+
+
+class PushResponse(ApiModel):
+    records: list[Record]
+    """The stored version of each pushed identity, whether or not the pushed version won."""
+    server_time: Timestamp
+
+
+class PullResponse(ApiModel):
+    records: list[Record]
+    next_page_token: str | None
+    """The `pageToken` of the next page, or null on the last page."""
+    next_since: str
+    """The `since` of the next pull. Opaque: it has microseconds, which must be kept."""
+    server_time: Timestamp
