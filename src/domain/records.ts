@@ -89,3 +89,7 @@ export function getUsedPhotoId(record: UserRecord): string | undefined {
     ? (record.photoId ?? undefined)
     : undefined;
 }
+
+export function getUsedPhotoIds(records: UserRecord[]): Set<string> {
+  return new Set(records.map(getUsedPhotoId).filter((photoId) => photoId !== undefined));
+}

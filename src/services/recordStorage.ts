@@ -13,6 +13,9 @@ import {
   type UnreadableReason,
 } from './storageFormat';
 
+// AsyncStorage.multiGet deduplicates its keys in quadratic time.
+const KEYS_PER_READ = 250;
+
 interface StorageContents {
   storedRecordsById: Map<string, StoredRecord>;
   syncState: SyncState | undefined;
@@ -46,7 +49,7 @@ export function createRecordStorage(storage: KeyValueStorage, clock: Clock): Rec
         await storage.setItem(`${QUARANTINE_KEY_PREFIX}${clock.now()}/${key}`, unreadable.text);
       }
     }
-    // AsyncStorage throws on an empty array.
+    // AsyncStorage.multiSet throws on an empty array.
     if (entries.length > 0) await storage.multiSet(entries);
     for (const [key] of entries) unreadableValuesByKey.delete(key);
   }
@@ -56,24 +59,24 @@ export function createRecordStorage(storage: KeyValueStorage, clock: Clock): Rec
     for (const key of keys) unreadableValuesByKey.delete(key);
   }
 
+  function parseEntry(contents: StorageContents, key: string, text: string): void {
+    const recordId = key.slice(RECORD_KEY_PREFIX.length);
+    const value = key === SYNC_STATE_KEY ? parseSyncState(text) : parseStoredRecord(recordId, text);
+    if (typeof value === 'string') unreadableValuesByKey.set(key, { text, reason: value });
+    else if ('record' in value) contents.storedRecordsById.set(recordId, value);
+    else contents.syncState = value;
+  }
+
   async function readAll(): Promise<StorageContents> {
-    const entries = await storage.multiGet([
-      SYNC_STATE_KEY,
-      ...(await listKeys(RECORD_KEY_PREFIX)),
-    ]);
+    const keys = [SYNC_STATE_KEY, ...(await listKeys(RECORD_KEY_PREFIX))];
     const contents: StorageContents = { storedRecordsById: new Map(), syncState: undefined };
     unreadableValuesByKey.clear();
-    entries.forEach((entry) => {
-      const key = entry[0];
-      const text = entry[1];
-      if (text === null) return;
-      const recordId = key.slice(RECORD_KEY_PREFIX.length);
-      const value =
-        key === SYNC_STATE_KEY ? parseSyncState(text) : parseStoredRecord(recordId, text);
-      if (typeof value === 'string') unreadableValuesByKey.set(key, { text, reason: value });
-      else if ('record' in value) contents.storedRecordsById.set(recordId, value);
-      else contents.syncState = value;
-    });
+    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+      const entries = await storage.multiGet(keys.slice(start, start + KEYS_PER_READ));
+      entries.forEach(([key, text]) => {
+        if (typeof text === 'string') parseEntry(contents, key, text);
+      });
+    }
     return contents;
   }
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { getRecordId, type UserRecord } from '../domain/records';
-import { isUserRecord } from '../domain/recordSchema';
+import { hasRecordShape } from './recordShape';
 
 export const STORAGE_FORMAT_VERSION = 1;
 
@@ -54,7 +54,7 @@ export function parseStoredRecord(recordId: string, text: string): StoredRecord 
   const value = parseVersionedValue(text);
   if (typeof value === 'string') return value;
   const { record, isPending, isRejected, isPhotoPending, lastSyncedUpdatedAt } = value;
-  if (!isUserRecord(record) || getRecordId(record) !== recordId) return 'corrupt';
+  if (!hasRecordShape(record) || getRecordId(record) !== recordId) return 'corrupt';
   return {
     record,
     // A damaged flag reads as pending: a repeated push is harmless, a skipped one loses an edit.

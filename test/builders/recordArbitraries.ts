@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getRecordId, JOURNAL_KINDS, type UserRecord } from '../../src/domain/records';
 import { MAX_LIST_NAME_LENGTH, MAX_SERVINGS } from '../../src/domain/recordSchema';
@@ -12,11 +12,7 @@ const servings = fc.integer({ min: 1, max: MAX_SERVINGS });
 const text = fc.string({ unit: 'binary', maxLength: MAX_LIST_NAME_LENGTH }).map(sanitizeText);
 const listName = text.map((name) => name.trim() || 'Party');
 
-function buildOptionalFields<Fields>(fields: {
-  [Name in keyof Fields]: fc.Arbitrary<Fields[Name]>;
-}): fc.Arbitrary<Partial<Fields>> {
-  return fc.record(fields, { requiredKeys: [], noNullPrototype: true });
-}
+const OPTIONAL = { requiredKeys: [] };
 
 function mergeFields<First, Second>(
   first: fc.Arbitrary<First>,
@@ -48,9 +44,12 @@ const recipeList = mergeFields(
     createdAt: timestamp,
     deleted: fc.boolean(),
   }),
-  buildOptionalFields({
-    servingsByRecipeId: fc.dictionary(catalogId, servings, { noNullPrototype: true }),
-  }),
+  fc.record(
+    {
+      servingsByRecipeId: fc.dictionary(catalogId, servings, { noNullPrototype: true }),
+    },
+    OPTIONAL,
+  ),
 );
 
 const journalEntry = mergeFields(
@@ -62,7 +61,7 @@ const journalEntry = mergeFields(
     createdAt: timestamp,
     deleted: fc.boolean(),
   }),
-  buildOptionalFields({ text, occurredAt: timestamp, servings, photoId: fc.uuid({ version: 4 }) }),
+  fc.record({ text, occurredAt: timestamp, servings, photoId: fc.uuid({ version: 4 }) }, OPTIONAL),
 );
 
 /** Valid records of every type, some with a field that only a sibling app knows. */
@@ -70,7 +69,7 @@ export const userRecordArbitrary: fc.Arbitrary<UserRecord> = mergeFields(
   fc.oneof(inventoryItem, recipeMark, recipeList, journalEntry),
   mergeFields(
     fc.record({ updatedAt: timestamp }),
-    buildOptionalFields({ siblingField: fc.oneof(text, fc.integer(), fc.array(fc.boolean())) }),
+    fc.record({ siblingField: fc.oneof(text, fc.integer(), fc.array(fc.boolean())) }, OPTIONAL),
   ),
 );
 
