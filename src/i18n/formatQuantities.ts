@@ -25,8 +25,6 @@ export interface ShoppingRowText extends QuantityText {
   notes: string[];
 }
 
-export const DETAIL_SEPARATOR = ' · ';
-
 const DECIMAL_UNITS: readonly DisplayUnit[] = ['l', 'kg'];
 
 /** Keyed by twenty-fourths, the common denominator of eighths and thirds. */
@@ -45,6 +43,10 @@ const FRACTION_GLYPHS: Record<number, string> = {
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
+
+export function joinDetails(details: readonly (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
 
 function formatFraction(value: number): string {
   const whole = Math.floor(value);
@@ -138,21 +140,20 @@ export function formatShoppingRow(
   row: ShoppingRow,
   unitSystem: UnitSystem,
 ): ShoppingRowText {
-  const { bottleVolumeMl } = row.ingredient;
+  const { bottleVolumeMl = ML_PER_UNIT.bottle } = row.ingredient;
   const amounts = getPurchaseAmounts(row, unitSystem);
   const equivalent = findPurchaseEquivalent(row, unitSystem);
   const details = [
     row.isOptional && t('quantities.shopping.optional'),
     equivalent && formatAmount(t, equivalent),
-    bottleVolumeMl &&
-      bottleVolumeMl !== ML_PER_UNIT.bottle &&
+    bottleVolumeMl !== ML_PER_UNIT.bottle &&
       t('quantities.shopping.bottleSize', { size: formatBottleSize(t, bottleVolumeMl) }),
     row.recipes.length > 1 && t('quantities.shopping.recipeCount', { count: row.recipes.length }),
   ];
   return {
     name: getNameForAmount(row.ingredient, amounts[0]),
     amount: formatAmounts(t, amounts),
-    detail: details.filter(Boolean).join(DETAIL_SEPARATOR) || undefined,
+    detail: joinDetails(details) || undefined,
     notes: formatIncludedTotals(t, row, unitSystem),
   };
 }

@@ -1,3 +1,6 @@
+/** The margin of every side of a PDF page. */
+export const PDF_MARGIN_PT = 42;
+
 export interface SharedPdf {
   html: string;
   /** Ends in ".pdf". Characters that a file system refuses are replaced. */

@@ -1,0 +1,83 @@
+import type { TFunction } from 'i18next';
+import { getRecipeAllergens } from '../catalog';
+import type { Recipe } from '../catalog/types';
+import type { UnitSystem } from '../domain/measures';
+import { getTotalServings, type MenuItem } from '../domain/menu';
+import { getScaledVolumeMl, getScaleFactor } from '../domain/scaling';
+import type { ShoppingList } from '../domain/shoppingList';
+import { getDrinksPerServing, getRecipeStrength, getRoundedAbvPercent } from '../domain/strength';
+import {
+  formatLineQuantity,
+  formatShoppingRow,
+  formatVolume,
+  joinDetails,
+  type QuantityText,
+} from '../i18n/formatQuantities';
+
+export function formatEra(t: TFunction, { eraCentury, year }: Recipe): string {
+  return joinDetails([t(`documents.century.${eraCentury}`), year?.toString()]);
+}
+
+export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSystem): string {
+  if (getRecipeStrength(recipe) === 'alcoholFree') return t('documents.alcoholFree');
+  return joinDetails([
+    t('documents.abv', { percent: getRoundedAbvPercent(recipe) }),
+    t(`documents.drinks.${unitSystem}`, { count: getDrinksPerServing(recipe, unitSystem) }),
+  ]);
+}
+
+/** Undefined for a recipe without allergens. */
+export function formatAllergens(t: TFunction, recipe: Recipe): string | undefined {
+  const names = getRecipeAllergens(recipe).map((allergen) => t(`documents.allergen.${allergen}`));
+  return names.length > 0 ? t('documents.contains', { allergens: names.join(', ') }) : undefined;
+}
+
+export function formatBatch(
+  t: TFunction,
+  { recipe, servings }: MenuItem,
+  unitSystem: UnitSystem,
+): string {
+  return joinDetails([
+    t('documents.serves', { count: servings }),
+    formatVolume(t, getScaledVolumeMl(recipe, servings), unitSystem),
+    t(`documents.temperature.${recipe.temperature}`),
+  ]);
+}
+
+export function formatMenuTotals(t: TFunction, items: readonly MenuItem[]): string {
+  return joinDetails([
+    t('documents.recipeCount', { count: items.length }),
+    t('documents.servingCount', { count: getTotalServings(items) }),
+  ]);
+}
+
+/** The scaled lines, each with its note and its optional mark folded into `detail`. */
+export function formatRecipeLines(
+  t: TFunction,
+  { recipe, servings }: MenuItem,
+  unitSystem: UnitSystem,
+): QuantityText[] {
+  return recipe.lines.map((line) => {
+    const text = formatLineQuantity(t, line, getScaleFactor(recipe, servings), unitSystem);
+    const optionalMark = line.optional && t('documents.optional');
+    return { ...text, detail: joinDetails([optionalMark, line.note, text.detail]) };
+  });
+}
+
+/** The sections that have rows, each row with its notes folded into `detail`. */
+export function formatShoppingSections(
+  t: TFunction,
+  shoppingList: ShoppingList,
+  unitSystem: UnitSystem,
+): { heading: string; isOwned: boolean; rows: QuantityText[] }[] {
+  return (['toBuy', 'owned'] as const)
+    .filter((section) => shoppingList[section].length > 0)
+    .map((section) => ({
+      heading: t(`documents.${section}`),
+      isOwned: section === 'owned',
+      rows: shoppingList[section].map((row) => {
+        const { name, amount, detail, notes } = formatShoppingRow(t, row, unitSystem);
+        return { name, amount, detail: joinDetails([detail, ...notes]) };
+      }),
+    }));
+}
