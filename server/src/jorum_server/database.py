@@ -1,6 +1,7 @@
 """The engine, transactions and the declarative base."""
 
-from contextlib import AbstractAsyncContextManager
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 
@@ -28,8 +29,9 @@ class Base(DeclarativeBase):
     type_annotation_map: ClassVar = {datetime: DateTime(timezone=True), int: BigInteger, str: Text}
 
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    """Create an engine in autocommit mode; `begin_transaction` groups several statements.
+@asynccontextmanager
+async def open_database_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
+    """Yield an engine in autocommit mode; `begin_transaction` groups several statements.
 
     Most requests run single statements, where BEGIN and COMMIT would triple the round trips.
     """
@@ -45,7 +47,10 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
-    return engine
+    try:
+        yield engine
+    finally:
+        await engine.dispose()
 
 
 def _reject_closed_connection(_dbapi: object, entry: ConnectionPoolEntry, _proxy: object) -> None:

@@ -9,7 +9,7 @@ from fastapi import FastAPI
 from jorum_server.account.router import router as account_router
 from jorum_server.auth.router import router as auth_router
 from jorum_server.config import Settings, load_settings
-from jorum_server.database import create_database_engine
+from jorum_server.database import open_database_engine
 from jorum_server.error_handlers import add_error_handlers
 from jorum_server.health.router import router as health_router
 from jorum_server.photos.router import router as photos_router
@@ -21,13 +21,13 @@ from jorum_server.sync.router import router as sync_router
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    app.state.engine = create_database_engine(settings)
     app.state.photo_storage = PhotoStorage(settings.photo_directory)
-    scheduler = create_purge_scheduler(app.state.engine, app.state.photo_storage)
-    scheduler.start()
-    yield
-    scheduler.shutdown()
-    await app.state.engine.dispose()
+    async with open_database_engine(settings) as engine:
+        app.state.engine = engine
+        scheduler = create_purge_scheduler(engine, app.state.photo_storage)
+        scheduler.start()
+        yield
+        scheduler.shutdown()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:

@@ -7,7 +7,7 @@ import jorum_server.auth.models
 import jorum_server.photos.models
 import jorum_server.sync.models  # noqa: F401 (importing a model registers its table)
 from jorum_server.config import DatabaseSettings, load_settings
-from jorum_server.database import Base, begin_transaction, create_database_engine
+from jorum_server.database import Base, begin_transaction, open_database_engine
 
 
 def run_migrations(connection: Connection) -> None:
@@ -17,12 +17,8 @@ def run_migrations(connection: Connection) -> None:
 
 async def connect_and_migrate() -> None:
     settings = context.config.attributes.get("settings") or load_settings(DatabaseSettings)
-    engine = create_database_engine(settings)
-    try:
-        async with begin_transaction(engine) as connection:
-            await connection.run_sync(run_migrations)
-    finally:
-        await engine.dispose()
+    async with open_database_engine(settings) as engine, begin_transaction(engine) as connection:
+        await connection.run_sync(run_migrations)
 
 
 asyncio.run(connect_and_migrate())
