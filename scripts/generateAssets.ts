@@ -15,7 +15,7 @@ const ILLUSTRATION_WIDTH = 1200;
 
 /** `quality` is set so that the recipe images total less than 1.5 MB. */
 const WEBP_OPTIONS: WebpOptions = {
-  quality: 50,
+  quality: 54,
   effort: 6,
   preset: 'picture',
   smartSubsample: true,

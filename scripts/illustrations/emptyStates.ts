@@ -104,7 +104,7 @@ function drawTippedCup(): string {
       clipShapes(traceRing({ radius: 122, y: -220 }), fillPath('M40-270H130V-170H76Z', ruby)),
       strokePath(traceRing({ radius: 123, y: -220 }), GOLD, 9),
     ),
-    fillPath('M-22 690Q10 690 36 640L80 680L-10 732Z', ruby),
+    fillPath('M-30 664Q10 676 40 636L80 680L-10 736Q-60 716-30 664Z', ruby),
     placeShapes({ x: 110, y: 694, scaleY: 0.42 }, drawCitrusSlice('lemon')),
   );
 }

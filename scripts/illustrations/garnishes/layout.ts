@@ -2,6 +2,7 @@ import type { Illustration } from '../../../src/catalog/illustrationTypes';
 import { drawIceCube, drawLadle, EFFECT_RENDERERS, type Topping } from '../effects';
 import { ELLIPSE_RATIO, projectPoint, type Lathe } from '../lathe';
 import { LIQUID_PALETTE, SHADOW, WHITE } from '../palette';
+import { drawStrawberry } from '../props/fruit';
 import {
   drawCircle,
   fadeShapes,
@@ -31,9 +32,9 @@ const FLOATING_POSITIONS: Point[] = [
 ];
 /** Angle and depth of the pieces that show through a glass wall. */
 const SUBMERGED_POSITIONS: Point[] = [
-  [-26, 0.34],
-  [30, 0.3],
-  [4, 0.56],
+  [-26, 0.38],
+  [34, 0.22],
+  [24, 0.54],
 ];
 
 function selectDrawings(
@@ -121,6 +122,7 @@ function drawToppings(contents: Contents, radius: number): string {
 
 function drawSubmerged(contents: Contents, volume: Lathe): string {
   const pieces = selectDrawings(contents, 'slice').map(({ shape }) => shape);
+  if (contents.garnishes.includes('strawberry')) pieces.push(drawStrawberry());
   if (contents.effect === 'iceCubes')
     pieces.push(placeShapes({ y: 20, scale: 0.7 }, drawIceCube()));
   const scale = Math.min(Math.max(...volume.map(({ radius }) => radius)) / 190, 1);

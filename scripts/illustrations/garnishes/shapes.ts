@@ -50,17 +50,14 @@ export function drawToast(): string {
 }
 
 export function drawPeel(color: string): string {
+  const strip = 'M-62-4C-40-40-12-30 8-20Q38-6 62-26C48 14 16 14-8 2Q-36-14-62-4Z';
   return groupShapes(
-    fillPath(traceEllipse(2, 6, 54, 10), SHADOW, 0.16),
-    fillPath('M-30-30H-8Q4-28 8 4H-12Q-16-26-30-30ZM14-32H34Q48-30 60-4Q36-6 14-32Z', '#FFF6D8'),
-    fillPath(
-      'M-62 4Q-46-4-42-18Q-38-30-30-30H-8Q-16-28-20-14Q-26 8-62 4ZM-12 4Q-2 2 2-14Q6-32 14-32H34Q26-30 23-14Q20 4 8 4Z',
-      color,
-    ),
-    strokePath(
-      'M-62 4Q-26 8-20-14Q-16-28-8-30M-12 4H8Q20 4 23-14Q26-30 34-32',
-      darkenColor(color, 0.25),
-      2.5,
+    placeShapes({ x: 2, y: 11 }, fillPath(strip, SHADOW, 0.25)),
+    placeShapes({ y: 6 }, fillPath(strip, '#FFF6D8')),
+    fillPath(strip, color),
+    strokePath(strip, darkenColor(color, 0.2), 2),
+    repeatShape(5, (index) =>
+      drawCircle(index * 15 - 30, index * 4.5 - 19 + (index % 2) * 4, 1.8, darkenColor(color, 0.3)),
     ),
   );
 }
@@ -86,9 +83,9 @@ export function drawSherbet(): string {
   return floatShape(
     placeShapes(
       { y: -14 },
-      fillPath(traceEllipse(0, 0, 48), '#3FBF86') +
-        clipShapes(traceEllipse(0, 0, 48), drawCircle(-8, -10, 46, '#6FE0A8')) +
-        strokePath('M-30-18Q-22-34-4-36M-36 8Q-14-4 6 6', '#D2FADC', 5),
+      fillPath(traceEllipse(0, 0, 48), '#8CD07A') +
+        clipShapes(traceEllipse(0, 0, 48), drawCircle(-8, -10, 46, '#E6FBC4')) +
+        strokePath('M-30-18Q-22-34-4-36M-36 8Q-14-4 6 6', '#B4E494', 5),
     ),
     44,
   );

@@ -67,7 +67,7 @@ export function drawDecanter(liquid: Liquid): string {
       paintGlass(
         decanter,
         0.56,
-        { ...liquid, drawToppings: () => '' },
+        createPlainLiquid(liquid.color),
         drawDiamondCuts(decanter, 24, 0.76, 0.9),
       ),
       ...[0.28, 0.42].map((depth) => paintTube(traceParallel(decanter, depth), GLASS, 11)),
@@ -122,7 +122,12 @@ export function drawCoupes(liquid: Liquid): string {
   const coupe = groupShapes(
     drawTableShadow(120),
     paintSolidGlass(createLathe('26,-212 8,-190 10,-120 10,-60', '10,-60 10,-20 40,-14 100,-4')),
-    paintGlass(bowl, 0.07, liquid, strokePath(traceParallel(bowl, 0.04), GOLD, 6)),
+    paintGlass(
+      bowl,
+      0.07,
+      { ...liquid, drawSubmerged: () => '' },
+      strokePath(traceParallel(bowl, 0.04), GOLD, 6),
+    ),
   );
   return (
     placeShapes({ x: 150, y: -70, scale: 1.02 }, coupe) +

@@ -12,7 +12,7 @@ import {
 } from '../lathe';
 import { drawTableShadow, paintGlazed, paintMatte, paintTube } from '../materials';
 import { darkenColor, GOLD, lightenColor, SHADOW, SILVER, WHITE, WOOD } from '../palette';
-import { drawCircle, fillPath, groupShapes, mirrorShapes, repeatShape, strokePath } from '../svg';
+import { drawCircle, fillPath, groupShapes, mirrorShapes, strokePath } from '../svg';
 import { drawOpening, type Liquid } from './liquid';
 
 export function drawWassailBowl(liquid: Liquid): string {
@@ -91,9 +91,6 @@ export function drawMarbleFountain(liquid: Liquid): string {
         (angle) =>
           fillPath(traceLens(basin, angle, 6.4, [0.32, 1]), SHADOW, 0.16) +
           fillPath(traceLens(basin, angle - 1, 4.4, [0.34, 0.96]), WHITE),
-      ),
-      repeatShape(3, (index) =>
-        strokePath(`M${index * 170 - 210}-230l26 30l-8 24l34 36`, '#9C94B4', 2, 0.5),
       ),
     ),
     drawOpening(basin, marble, WHITE, liquid),
