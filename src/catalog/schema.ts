@@ -1,5 +1,14 @@
 import { z } from 'zod';
 import {
+  BACKDROP_COLORS,
+  BACKDROP_MOTIFS,
+  EFFECTS,
+  GARNISHES,
+  LIQUID_COLORS,
+  PROPS,
+  VESSELS,
+} from './illustrationTypes';
+import {
   ALLERGENS,
   BASE_SPIRITS,
   CENTURIES,
@@ -52,6 +61,17 @@ const preparationStepSchema = z.strictObject({
   optional: z.boolean(),
 });
 
+const illustrationSchema = z.strictObject({
+  vessel: z.enum(VESSELS),
+  liquidColor: z.enum(LIQUID_COLORS),
+  backdropColor: z.enum(BACKDROP_COLORS),
+  backdropMotif: z.enum(BACKDROP_MOTIFS),
+  effect: z.enum(EFFECTS),
+  garnishes: z.array(z.enum(GARNISHES)),
+  leftProps: z.array(z.enum(PROPS)).max(2),
+  rightProps: z.array(z.enum(PROPS)).max(2),
+});
+
 export const recipeSchema = z.strictObject({
   id: z.string().regex(/^punch:[a-z]+(-[a-z]+)*$/),
   name: textSchema.max(30),
@@ -77,6 +97,5 @@ export const recipeSchema = z.strictObject({
   adaptationNote: textSchema,
   preparationSteps: z.array(preparationStepSchema),
   safetyNote: textSchema.optional(),
-  // The illustration tests validate this field.
-  illustration: z.unknown().optional(),
-}) satisfies z.ZodType<Omit<Recipe, 'illustration'>>;
+  illustration: illustrationSchema,
+}) satisfies z.ZodType<Recipe>;
