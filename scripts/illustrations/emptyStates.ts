@@ -104,7 +104,6 @@ function drawTippedCup(): string {
       clipShapes(traceRing({ radius: 122, y: -220 }), fillPath('M40-270H130V-170H76Z', ruby)),
       strokePath(traceRing({ radius: 123, y: -220 }), GOLD, 9),
     ),
-    fillPath('M-30 664Q10 676 40 636L80 680L-10 736Q-60 716-30 664Z', ruby),
     placeShapes({ x: 110, y: 694, scaleY: 0.42 }, drawCitrusSlice('lemon')),
   );
 }
@@ -153,6 +152,6 @@ export function composeEmptyStates(): Record<string, string> {
       placeShapes({ y: 710, scale: 0.86 }, drawFamilleRoseBowl(NO_LIQUID)),
       placeShapes({ x: 20, y: 290, rotation: -22 }, drawMagnifier()),
     ),
-    error: composeScene(BACKDROP_PALETTE.midnight, placeShapes({ y: -30 }, drawTippedCup())),
+    error: composeScene(BACKDROP_PALETTE.midnight, drawTippedCup()),
   };
 }
