@@ -50,6 +50,15 @@ export async function startTestDevice(server: FakeSyncServer, realClock: Clock, 
       device.engine.stop();
       Object.assign(device, await launchApp());
     },
+    goOffline(): void {
+      services.syncApi.failure = { kind: 'unreachable' };
+    },
+    /** Reconnects and waits for the sync that follows. */
+    async goOnline(): Promise<void> {
+      services.syncApi.failure = null;
+      services.connectivity.emitReconnect();
+      await flushPromises();
+    },
     /** Signs in and waits for the sync that follows. */
     async signIn(email = EMAIL) {
       await device.engine.requestCode(email);
@@ -70,6 +79,10 @@ export async function startTestDevice(server: FakeSyncServer, realClock: Clock, 
 }
 
 export type TestDevice = Awaited<ReturnType<typeof startTestDevice>>;
+
+export async function syncInOrder(...devices: TestDevice[]): Promise<void> {
+  for (const device of devices) await device.engine.syncNow();
+}
 
 /** A server and a clock, and devices that share them. */
 export function createTestNetwork() {
