@@ -1,11 +1,16 @@
 import type { TFunction } from 'i18next';
-import { getRecipeAllergens } from '../catalog';
+import { getInlineIngredientName, getRecipeAllergens } from '../catalog';
 import type { Recipe } from '../catalog/types';
 import type { UnitSystem } from '../domain/measures';
 import { getTotalServings, type MenuItem } from '../domain/menu';
 import { getScaledVolumeMl, getScaleFactor } from '../domain/scaling';
 import type { ShoppingList } from '../domain/shoppingList';
-import { getDrinksPerServing, getRecipeStrength, getRoundedAbvPercent } from '../domain/strength';
+import {
+  findOptionalAlcohol,
+  getDrinksPerServing,
+  getRecipeStrength,
+  getRoundedAbvPercent,
+} from '../domain/strength';
 import {
   formatLineQuantity,
   formatShoppingRow,
@@ -19,7 +24,12 @@ export function formatEra(t: TFunction, { eraCentury, year }: Recipe): string {
 }
 
 export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSystem): string {
-  if (getRecipeStrength(recipe) === 'alcoholFree') return t('documents.alcoholFree');
+  if (getRecipeStrength(recipe) === 'alcoholFree') {
+    const alcohol = findOptionalAlcohol(recipe);
+    return alcohol
+      ? t('documents.alcoholFreeWithout', { ingredient: getInlineIngredientName(alcohol) })
+      : t('documents.alcoholFree');
+  }
   return joinDetails([
     t('documents.abv', { percent: getRoundedAbvPercent(recipe) }),
     t(`documents.drinks.${unitSystem}`, { count: getDrinksPerServing(recipe, unitSystem) }),
@@ -59,8 +69,9 @@ export function formatRecipeLines(
 ): QuantityText[] {
   return recipe.lines.map((line) => {
     const text = formatLineQuantity(t, line, getScaleFactor(recipe, servings), unitSystem);
+    const note = line.note?.replace(/^./, (letter) => letter.toUpperCase());
     const optionalMark = line.optional && t('documents.optional');
-    return { ...text, detail: joinDetails([optionalMark, line.note, text.detail]) };
+    return { ...text, detail: joinDetails([optionalMark, note, text.detail]) };
   });
 }
 

@@ -3,6 +3,7 @@ import { getIngredient, getInlineIngredientName } from '../catalog';
 import type { Recipe } from '../catalog/types';
 import type { UnitSystem } from '../domain/measures';
 import type { MenuItem } from '../domain/menu';
+import { compareByCategory } from '../domain/recipeSorting';
 import { joinDetails } from '../i18n/formatQuantities';
 import type { DocumentAssets } from '../services/documentAssets';
 import type { SharedPdf } from '../services/sharing';
@@ -22,10 +23,13 @@ const PACKAGING_SUFFIX = / (bags|berries|pieces|pods|slices|sprigs|sticks)$/;
 const MAX_LARGE_TITLE_LENGTH = 28;
 
 const STYLES = `
-  header { text-align: center; padding-top: 6pt; }
-  h1 { font-size: 34pt; margin-top: 6pt; }
-  h1.long { font-size: 22pt; }
-  .ornament { margin: 10pt 0 14pt; line-height: 7pt; }
+  header {
+    margin-bottom: 12pt; padding: 20pt 20pt 16pt; text-align: center;
+    background: ${printColors.background}; border: 0.5pt solid ${printColors.border}; border-radius: 20pt;
+  }
+  h1 { font-size: 32pt; margin-top: 5pt; text-wrap: balance; }
+  h1.long { font-size: 20pt; }
+  .ornament { margin-top: 8pt; line-height: 7pt; }
   .ornament i { display: inline-block; margin: 0 2pt; border: 3.5pt solid; border-radius: 50%; }
   .punch { padding: 8pt 0; }
   .punch td { vertical-align: middle; }
@@ -35,7 +39,7 @@ const STYLES = `
   footer { margin-top: 14pt; text-align: center; }
 
   .single table, .single tbody, .single tr, .single td { display: block; }
-  .single .picture { width: 78%; margin: 0 auto 22pt; }
+  .single .picture { width: 76%; margin: 4pt auto 18pt; }
   .single img { border-radius: 22pt; }
   .single .description { padding: 0 11%; text-align: center; }
   .single h2 { font-size: 28pt; margin-bottom: 4pt; }
@@ -50,7 +54,7 @@ const STYLES = `
   .medium .picture { width: 32%; }
   .medium h2 { font-size: 18pt; }
 
-  .small .punch { padding: 6pt 0; }
+  .small .punch { padding: 5pt 0; }
   .small .picture { width: 21%; }
   .small h2 { font-size: 15pt; }
   .small .ingredients { margin: 2pt 0; font-size: 9.5pt; }
@@ -63,12 +67,14 @@ function selectLayout(recipeCount: number): string {
   return recipeCount === 4 ? 'medium' : 'small';
 }
 
+/** Spirits and wines lead, as on a bar's menu. */
 function formatIngredientLine(recipe: Recipe): string {
   const ingredients = recipe.lines
     .filter((line) => !line.optional)
     .map((line) => getIngredient(line.ingredientId))
     .filter((ingredient) => !ingredient.isAlwaysAvailable);
   return [...new Set(ingredients)]
+    .sort(compareByCategory)
     .map((ingredient, index) =>
       index === 0 ? ingredient.name : getInlineIngredientName(ingredient),
     )

@@ -35,8 +35,10 @@ const STYLES = `
   .lead-time { width: 96pt; color: ${printColors.warningForeground}; }
   .row .display { font-size: 10.5pt; line-height: 14pt; }
   .column { width: 48%; }
+  /* Not in Fredoka, which has no glyphs for thirds and eighths. */
+  .purchase, .amount { font-weight: 700; }
   .purchase { width: 30%; text-align: right; }
-  .recipe { padding-top: 24pt; }
+  .recipe { padding-top: 20pt; }
   .recipe-heading { margin-bottom: 9pt; }
   .recipe-heading td { vertical-align: middle; }
   .picture { width: 90pt; padding-right: 12pt; }
@@ -96,7 +98,7 @@ function renderPurchase(row: QuantityText | undefined): Markup | undefined {
     html`<table class="row">
       <tr>
         ${CHECKBOX_CELL}${renderNameCell(row)}
-        <td class="purchase display">${row.amount}</td>
+        <td class="purchase">${row.amount}</td>
       </tr>
     </table>`
   );
@@ -135,7 +137,7 @@ function renderRecipe(
   const lines = formatRecipeLines(t, item, unitSystem).map(
     (line) =>
       html`<tr class="row">
-        <td class="amount display">${line.amount}</td>
+        <td class="amount">${line.amount}</td>
         ${renderNameCell(line)}
       </tr>`,
   );

@@ -34,12 +34,15 @@ export interface ImportCounts {
 
 export type ImportSummary = Record<RecordType, ImportCounts>;
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
-const bodySchema = z.object({ exportedAt: timestampSchema, records: z.array(z.unknown()) });
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown() });
+const bodySchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: timestampSchema,
+  records: z.array(z.unknown()),
+});
 
 const FORMAT_FIELD = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
-/** A file that does not parse but has this ending was edited, not cut short. */
-const BACKUP_END = /\]\s*\}$/;
+const JSON_STRING = /"[^"\\]*(?:\\.[^"\\]*)*"?/g;
 
 /** `format` comes first, so that a truncated file is still recognized. One record a line. */
 export function serializeBackup(records: readonly UserRecord[], exportedAt: Date): string {
@@ -52,6 +55,12 @@ function refuse(cause: Exclude<BackupRefusal['cause'], 'invalidRecord'>): Backup
   return { isValid: false, cause };
 }
 
+/** Distinguishes a file that was cut short from one that an edit made invalid. */
+function hasUnclosedObject(json: string): boolean {
+  const structure = json.replace(JSON_STRING, '');
+  return structure.split('{').length > structure.split('}').length;
+}
+
 export function parseBackup(text: string): BackupParseResult {
   // `trim` also removes a byte order mark.
   const json = text.trim();
@@ -60,12 +69,13 @@ export function parseBackup(text: string): BackupParseResult {
     document = JSON.parse(json);
   } catch {
     if (!FORMAT_FIELD.test(json)) return refuse('notABackup');
-    return refuse(BACKUP_END.test(json) ? 'damaged' : 'truncated');
+    return refuse(hasUnclosedObject(json) ? 'truncated' : 'damaged');
   }
 
   const header = headerSchema.safeParse(document).data;
   if (!header) return refuse('notABackup');
-  if (header.version > BACKUP_VERSION) return refuse('newerFormat');
+  if (typeof header.version === 'number' && header.version > BACKUP_VERSION)
+    return refuse('newerFormat');
   const body = bodySchema.safeParse(document).data;
   if (!body) return refuse('damaged');
 

@@ -2,7 +2,7 @@ import { type Amount, EPSILON, roundToStep, roundVolumeToUnit } from './amounts'
 import { ML_PER_UNIT } from './measures';
 
 /** A larger unit is used only when rounding to it changes the amount by at most this share. */
-const MAX_RELATIVE_ERROR = 0.05;
+const MAX_RELATIVE_ERROR = 0.07;
 
 export const MIN_CUP_VOLUME_ML = ML_PER_UNIT.cup / 4 - EPSILON;
 
@@ -30,12 +30,12 @@ export function findCupAmount(volumeMl: number): Amount | undefined {
   return cups >= 1 || isAccurate(value, cups) ? { value, unit: 'cup' } : undefined;
 }
 
-/** Tablespoons to the half; teaspoons below 1 tbsp, and below 3 tbsp where they are closer. */
+/** Teaspoons below 1 tbsp, and below 2 tbsp where they are much closer; otherwise tablespoons. */
 export function getSpoonAmount(volumeMl: number): Amount {
   const tablespoons = volumeMl / ML_PER_UNIT.tbsp;
   const amount = roundVolumeToUnit(volumeMl, 'tbsp', 1 / 2);
-  if (tablespoons >= 3 || (amount.value >= 1 && isAccurate(amount.value, tablespoons))) {
+  if (tablespoons >= 2 || (amount.value >= 1 && isAccurate(amount.value, tablespoons))) {
     return amount;
   }
-  return roundVolumeToUnit(volumeMl, 'tsp', volumeMl < 2 * ML_PER_UNIT.tsp ? 1 / 8 : 1 / 4);
+  return roundVolumeToUnit(volumeMl, 'tsp', volumeMl < ML_PER_UNIT.tsp ? 1 / 8 : 1 / 4);
 }

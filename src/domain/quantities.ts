@@ -5,6 +5,7 @@ import {
   findBulkVolume,
   findBulkWeight,
   getLiquidAmount,
+  ML_PER_BULK_UNIT,
   roundToStep,
   roundVolumeToUnit,
 } from './amounts';
@@ -14,10 +15,11 @@ import { ML_PER_UNIT, type UnitSystem, type VolumeUnit } from './measures';
 
 /** The second line under an amount. */
 export type AmountDetail =
-  | { kind: 'bottleSize'; bottleVolumeMl: number }
+  | { kind: 'bottleSize'; bottleCount: number }
+  | { kind: 'halfBottle'; amount: Amount }
   | { kind: 'bottles'; amount: Amount; bottleVolumeMl: number }
   | { kind: 'fruit'; amount: Amount; fruit: Ingredient }
-  | { kind: 'equivalent'; amount: Amount };
+  | { kind: 'equivalent'; amount: Amount; isExact: boolean };
 
 export interface LineQuantity {
   amount: Amount;
@@ -25,7 +27,9 @@ export interface LineQuantity {
 }
 
 /** Half of the 5 ml to which volumes are rounded. */
-const BOTTLE_TOLERANCE_ML = 2.5;
+const VOLUME_TOLERANCE_ML = 2.5;
+/** A smaller volume would be shown as "about 1 bottle" when it is more than one. */
+const MIN_BOTTLE_DETAIL_VOLUME_ML = ML_PER_UNIT.bottle * 1.125;
 /** More dashes than this are quicker to measure than to count. */
 const MAX_COUNTED_DASHES = 12;
 /** Below this weight, rounding to 5 g would change an amount noticeably. */
@@ -62,8 +66,15 @@ function getMeasuredAmount(
   return getLiquidAmount(volumeMl, unitSystem);
 }
 
-function buildEquivalent(amount: Amount | undefined): AmountDetail | undefined {
-  return amount && { kind: 'equivalent', amount };
+function buildEstimate(amount: Amount | undefined): AmountDetail | undefined {
+  return amount && { kind: 'equivalent', amount, isExact: false };
+}
+
+function findBulkDetail(volumeMl: number, unitSystem: UnitSystem): AmountDetail | undefined {
+  const amount = findBulkVolume(volumeMl, unitSystem);
+  if (!amount) return undefined;
+  const errorMl = Math.abs(amount.value * ML_PER_BULK_UNIT[unitSystem] - volumeMl);
+  return { kind: 'equivalent', amount, isExact: errorMl <= VOLUME_TOLERANCE_ML };
 }
 
 function findVolumeDetail(
@@ -73,7 +84,7 @@ function findVolumeDetail(
 ): AmountDetail | undefined {
   const { gramsPerCup, bottleVolumeMl } = ingredient;
   if (gramsPerCup) {
-    return buildEquivalent(findBulkWeight(convertToGrams(volumeMl, gramsPerCup), unitSystem));
+    return buildEstimate(findBulkWeight(convertToGrams(volumeMl, gramsPerCup), unitSystem));
   }
   const source = getIngredientSources(ingredient.id).find(({ unit }) => unit === 'piece');
   if (source) {
@@ -81,12 +92,11 @@ function findVolumeDetail(
     const value = roundToStep(pieceCount, pieceCount < 2 ? 1 / 2 : 1);
     return { kind: 'fruit', amount: { value, unit: 'piece' }, fruit: source.ingredient };
   }
-  const bulkVolume = findBulkVolume(volumeMl, unitSystem);
-  if (bulkVolume && bottleVolumeMl) {
+  if (bottleVolumeMl && volumeMl >= MIN_BOTTLE_DETAIL_VOLUME_ML) {
     const value = roundToStep(volumeMl / bottleVolumeMl, 1 / 4);
     return { kind: 'bottles', amount: { value, unit: 'bottle' }, bottleVolumeMl };
   }
-  return buildEquivalent(bulkVolume);
+  return findBulkDetail(volumeMl, unitSystem);
 }
 
 /** Scales `line` by `scaleFactor`, then rounds once. */
@@ -104,13 +114,17 @@ export function getLineQuantity(
   if (unit === 'dash') {
     const amount = roundVolumeToUnit(volumeMl, unit, 1);
     if (amount.value <= MAX_COUNTED_DASHES) return { amount };
-    return { amount, detail: buildEquivalent(getLiquidAmount(volumeMl, unitSystem)) };
+    return { amount, detail: buildEstimate(getLiquidAmount(volumeMl, unitSystem)) };
   }
   if (unit === 'bottle') {
     const amount = roundVolumeToUnit(volumeMl, unit, 1 / 2);
     // Any other fraction of a bottle has to be measured, so it is shown as a volume.
-    if (Math.abs(amount.value * ML_PER_UNIT.bottle - volumeMl) <= BOTTLE_TOLERANCE_ML) {
-      return { amount, detail: { kind: 'bottleSize', bottleVolumeMl: ML_PER_UNIT.bottle } };
+    if (Math.abs(amount.value * ML_PER_UNIT.bottle - volumeMl) <= VOLUME_TOLERANCE_ML) {
+      const detail: AmountDetail =
+        amount.value < 1
+          ? { kind: 'halfBottle', amount: getLiquidAmount(volumeMl, unitSystem) }
+          : { kind: 'bottleSize', bottleCount: amount.value };
+      return { amount, detail };
     }
   }
   return {

@@ -1,4 +1,4 @@
-import type { Recipe } from '../catalog/types';
+import { type Ingredient, INGREDIENT_CATEGORIES, type Recipe } from '../catalog/types';
 import { type EffectiveInventory, getMissingIngredientIds } from './inventory';
 import { getRecipeBalance } from './strength';
 
@@ -7,8 +7,14 @@ export type RecipeSortOrder = (typeof RECIPE_SORT_ORDERS)[number];
 
 const nameCollator = new Intl.Collator('en');
 
-function compareByName(first: Recipe, second: Recipe): number {
+export function compareByName(first: { name: string }, second: { name: string }): number {
   return nameCollator.compare(first.name, second.name);
+}
+
+export function compareByCategory(first: Ingredient, second: Ingredient): number {
+  return (
+    INGREDIENT_CATEGORIES.indexOf(first.category) - INGREDIENT_CATEGORIES.indexOf(second.category)
+  );
 }
 
 /** A recipe without a year sorts last in its century. */

@@ -74,8 +74,9 @@ function scoreTerm<Item>(entry: SearchEntry<Item>, term: string, isWholeWord: bo
   if (hasWord(entry.name, term)) return 5;
   if (hasWord(entry.details, term) || hasWord(entry.ingredientWords, term)) return 4;
   if (hasPrefix(entry.name, term)) return isWholeWord ? 3 : 5;
+  if (isWholeWord) return 0;
   if (hasPrefix(entry.details, term)) return 2;
-  return !isWholeWord && hasPrefix(entry.ingredientWords, term) ? 1 : 0;
+  return hasPrefix(entry.ingredientWords, term) ? 1 : 0;
 }
 
 function rankEntries<Item>(

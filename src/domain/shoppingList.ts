@@ -1,7 +1,9 @@
 import { getIngredient } from '../catalog';
-import { type Ingredient, INGREDIENT_CATEGORIES, type Recipe } from '../catalog/types';
+import type { Ingredient, Recipe } from '../catalog/types';
+import { roundUpToStep } from './amounts';
 import { getIngredientSources } from './ingredientSources';
 import {
+  coversIngredient,
   type EffectiveInventory,
   getImpliedIngredientIds,
   getIngredientAvailability,
@@ -10,6 +12,7 @@ import {
 import { ML_PER_UNIT } from './measures';
 import type { MenuItem } from './menu';
 import { roundPieces } from './quantities';
+import { compareByCategory, compareByName } from './recipeSorting';
 import { getScaleFactor } from './scaling';
 
 /** The unrounded total of one ingredient on a menu. */
@@ -28,8 +31,11 @@ export interface ShoppingRow extends IngredientTotal {
   isUsedDirectly: boolean;
   /** Other ingredients counted in this row: lemon juice under lemons, rum under Jamaican rum. */
   includedTotals: IngredientTotal[];
+  /** A ticked ingredient that would do for this unticked row, but that the menu uses already. */
+  ownedAlternative?: Ingredient;
 }
 
+/** A row is in `owned` exactly when its ingredient is ticked. */
 export interface ShoppingList {
   toBuy: ShoppingRow[];
   owned: ShoppingRow[];
@@ -86,36 +92,52 @@ function convertToSource(total: IngredientTotal, inventory: EffectiveInventory):
   };
 }
 
+/** True when the row's bottles hold `purchase` too, or when it is not sold by the bottle. */
+function hasSpareVolume(row: ShoppingRow, purchase: IngredientTotal): boolean {
+  const { bottleVolumeMl } = row.ingredient;
+  if (!bottleVolumeMl) return true;
+  return (
+    row.volumeMl + purchase.volumeMl <=
+    roundUpToStep(row.volumeMl / bottleVolumeMl, 1) * bottleVolumeMl
+  );
+}
+
 /**
- * The ingredient under which `id` is listed: itself when ticked, else the ticked one that covers
- * it, else a more specific one that the menu requires anyway. Without that last merge, ticking
- * Jamaican rum would remove plain rum from "To buy" before its share had been bought.
+ * The ingredient under which `purchase` is listed. Plain brandy goes under a Cognac that the user
+ * owns and the menu does not otherwise use, or under one that the menu uses and that has enough
+ * left over. Otherwise it keeps its own row, which ticking the Cognac in the shop does not remove.
  */
 function selectRowIngredientId(
-  id: string,
-  requiredIds: readonly string[],
+  purchase: IngredientTotal,
+  rowsById: ReadonlyMap<string, ShoppingRow>,
   inventory: EffectiveInventory,
 ): string {
+  const { id } = purchase.ingredient;
   const { isTicked, coveredByIds } = getIngredientAvailability(id, inventory);
   if (isTicked) return id;
-  const ownedId = coveredByIds.find((coverId) => requiredIds.includes(coverId)) ?? coveredByIds[0];
-  return (
-    ownedId ??
-    requiredIds.reduce(
-      (bestId, candidateId) =>
-        getImpliedIngredientIds(candidateId).includes(bestId) ? candidateId : bestId,
-      id,
-    )
-  );
+  const unusedId = coveredByIds.find((coverId) => !rowsById.get(coverId)?.isUsedDirectly);
+  if (unusedId) return unusedId;
+  for (const [rowId, row] of rowsById) {
+    const isObtained = !row.isOptional || purchase.isOptional || coveredByIds.includes(rowId);
+    if (isObtained && coversIngredient(rowId, id) && hasSpareVolume(row, purchase)) return rowId;
+  }
+  return id;
+}
+
+function findOwnedAlternative(id: string, inventory: EffectiveInventory): Ingredient | undefined {
+  const {
+    isTicked,
+    coveredByIds: [coverId],
+  } = getIngredientAvailability(id, inventory);
+  return isTicked || !coverId ? undefined : getIngredient(coverId);
 }
 
 /** Required rows first, then by category, which approximates a shop's aisles. */
 function compareRows(first: ShoppingRow, second: ShoppingRow): number {
   return (
     Number(first.isOptional) - Number(second.isOptional) ||
-    INGREDIENT_CATEGORIES.indexOf(first.ingredient.category) -
-      INGREDIENT_CATEGORIES.indexOf(second.ingredient.category) ||
-    (first.ingredient.name < second.ingredient.name ? -1 : 1)
+    compareByCategory(first.ingredient, second.ingredient) ||
+    compareByName(first.ingredient, second.ingredient)
   );
 }
 
@@ -123,29 +145,29 @@ export function buildShoppingList(
   items: readonly MenuItem[],
   inventory: EffectiveInventory,
 ): ShoppingList {
-  const totals = sumLines(items).map((total) => ({
-    total,
-    purchase: convertToSource(total, inventory),
-  }));
-  const requiredIds = totals.flatMap(({ purchase }) =>
-    purchase.isOptional ? [] : purchase.ingredient.id,
+  const getSpecificity = ({ ingredient }: IngredientTotal): number =>
+    getImpliedIngredientIds(ingredient.id).length;
+  // Specific ingredients come first, so that their rows exist when the general ones are placed.
+  const totals = sumLines(items).sort(
+    (first, second) => getSpecificity(second) - getSpecificity(first),
   );
 
   const rowsById = new Map<string, ShoppingRow>();
-  for (const { total, purchase } of totals) {
-    const id = selectRowIngredientId(purchase.ingredient.id, requiredIds, inventory);
+  for (const total of totals) {
+    const purchase = convertToSource(total, inventory);
+    const id = selectRowIngredientId(purchase, rowsById, inventory);
     const row = rowsById.get(id);
     const isDirect = total.ingredient.id === id;
     rowsById.set(id, {
       ...addTotals(row, { ...purchase, ingredient: getIngredient(id) }),
       isUsedDirectly: isDirect || Boolean(row?.isUsedDirectly),
       includedTotals: (row?.includedTotals ?? []).concat(isDirect ? [] : total),
+      ownedAlternative: findOwnedAlternative(id, inventory),
     });
   }
 
   const rows = [...rowsById.values()].sort(compareRows);
-  return {
-    toBuy: rows.filter((row) => !isIngredientAvailable(row.ingredient.id, inventory)),
-    owned: rows.filter((row) => isIngredientAvailable(row.ingredient.id, inventory)),
-  };
+  const isTicked = (row: ShoppingRow): boolean =>
+    getIngredientAvailability(row.ingredient.id, inventory).isTicked;
+  return { toBuy: rows.filter((row) => !isTicked(row)), owned: rows.filter(isTicked) };
 }

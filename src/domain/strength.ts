@@ -1,4 +1,5 @@
-import type { Recipe } from '../catalog/types';
+import { getIngredient } from '../catalog';
+import type { Ingredient, Recipe } from '../catalog/types';
 import type { UnitSystem } from './measures';
 import { memoize } from './memoize';
 import {
@@ -31,6 +32,14 @@ export function getRecipeStrength(recipe: Recipe): Strength {
   if (getRecipeBalance(recipe).abvPercent < MIN_ALCOHOLIC_ABV_PERCENT) return 'alcoholFree';
   // Compares the rounded value, so that two recipes shown with one ABV have one class.
   return getRoundedAbvPercent(recipe) < MIN_STRONG_ABV_PERCENT ? 'light' : 'strong';
+}
+
+/** An optional spirit, which the strength leaves out and which a guest should be told of. */
+export function findOptionalAlcohol(recipe: Recipe): Ingredient | undefined {
+  return recipe.lines
+    .filter((line) => line.optional)
+    .map((line) => getIngredient(line.ingredientId))
+    .find((ingredient) => ingredient.abvPercent);
 }
 
 /** US standard drinks or metric units in one serving, to one decimal. */

@@ -21,9 +21,11 @@ export interface QuantityText {
 }
 
 export interface ShoppingRowText extends QuantityText {
-  /** One sentence for each other ingredient that the amount includes. */
+  /** Sentences on what else the amount includes, and on what the user could use instead. */
   notes: string[];
 }
+
+export const DETAIL_SEPARATOR = ' · ';
 
 const DECIMAL_UNITS: readonly DisplayUnit[] = ['l', 'kg'];
 
@@ -45,7 +47,7 @@ const HOURS_PER_DAY = 24;
 const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
 
 export function joinDetails(details: readonly (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 function formatFraction(value: number): string {
@@ -72,7 +74,7 @@ function getNameForAmount({ name, singularName }: Ingredient, amount: Amount | u
 }
 
 /** Bottles are labeled in milliliters in the US too. */
-function formatBottleSize(t: TFunction, bottleVolumeMl: number): string {
+function formatBottleSize(t: TFunction, bottleVolumeMl = ML_PER_UNIT.bottle): string {
   return formatAmount(t, { value: bottleVolumeMl, unit: 'ml' });
 }
 
@@ -80,13 +82,23 @@ function formatDetail(t: TFunction, detail: AmountDetail): string {
   switch (detail.kind) {
     case 'bottleSize':
       return t('quantities.detail.bottleSize', {
-        size: formatBottleSize(t, detail.bottleVolumeMl),
+        count: detail.bottleCount,
+        size: formatBottleSize(t),
       });
-    case 'bottles':
-      return t('quantities.detail.bottles', {
+    case 'halfBottle':
+      return t('quantities.detail.halfBottle', {
         amount: formatAmount(t, detail.amount),
-        size: formatBottleSize(t, detail.bottleVolumeMl),
+        size: formatBottleSize(t),
       });
+    case 'bottles': {
+      const amount = formatAmount(t, detail.amount);
+      return detail.bottleVolumeMl === ML_PER_UNIT.bottle
+        ? t('quantities.detail.estimate', { amount })
+        : t('quantities.detail.bottles', {
+            amount,
+            size: formatBottleSize(t, detail.bottleVolumeMl),
+          });
+    }
     case 'fruit':
       return t('quantities.detail.fruit', {
         amount: formatAmount(t, detail.amount),
@@ -95,8 +107,10 @@ function formatDetail(t: TFunction, detail: AmountDetail): string {
           name: getNameForAmount(detail.fruit, detail.amount),
         }),
       });
-    case 'equivalent':
-      return t('quantities.detail.equivalent', { amount: formatAmount(t, detail.amount) });
+    case 'equivalent': {
+      const amount = formatAmount(t, detail.amount);
+      return detail.isExact ? amount : t('quantities.detail.estimate', { amount });
+    }
   }
 }
 
@@ -123,15 +137,20 @@ function formatAmounts(t: TFunction, amounts: readonly Amount[]): string {
   return amounts.map((amount) => formatAmount(t, amount)).join(' + ');
 }
 
-function formatIncludedTotals(t: TFunction, row: ShoppingRow, unitSystem: UnitSystem): string[] {
+function formatShoppingNotes(t: TFunction, row: ShoppingRow, unitSystem: UnitSystem): string[] {
   const share = row.isUsedDirectly || row.includedTotals.length > 1 ? 'part' : 'whole';
-  return row.includedTotals.map((total) => {
+  const notes: string[] = row.includedTotals.map((total) => {
     const relation = getIngredientSources(total.ingredient.id).length > 0 ? 'product' : 'general';
     return t(`quantities.shopping.${relation}.${share}`, {
       amount: formatAmounts(t, getUsedAmounts(total, unitSystem)),
       ingredient: getInlineIngredientName(total.ingredient),
     });
   });
+  if (row.ownedAlternative) {
+    const ingredient = getInlineIngredientName(row.ownedAlternative);
+    notes.push(t('quantities.shopping.alternative', { ingredient }));
+  }
+  return notes;
 }
 
 /** For example "2 bottles", with the detail "900 ml · 2 recipes". */
@@ -154,7 +173,7 @@ export function formatShoppingRow(
     name: getNameForAmount(row.ingredient, amounts[0]),
     amount: formatAmounts(t, amounts),
     detail: joinDetails(details) || undefined,
-    notes: formatIncludedTotals(t, row, unitSystem),
+    notes: formatShoppingNotes(t, row, unitSystem),
   };
 }
 
@@ -166,9 +185,12 @@ export function formatDuration(t: TFunction, hours: number): string {
   if (hours % HOURS_PER_WEEK === 0) {
     return t('quantities.leadTime.weeks', buildNumberOptions(hours / HOURS_PER_WEEK));
   }
-  return hours % HOURS_PER_DAY === 0
-    ? t('quantities.leadTime.days', buildNumberOptions(hours / HOURS_PER_DAY))
-    : t('quantities.leadTime.hours', buildNumberOptions(hours));
+  const remainingHours = hours % HOURS_PER_DAY;
+  if (remainingHours === 0) {
+    return t('quantities.leadTime.days', buildNumberOptions(hours / HOURS_PER_DAY));
+  }
+  if (hours < 2 * HOURS_PER_DAY) return t('quantities.leadTime.hours', buildNumberOptions(hours));
+  return `${formatDuration(t, hours - remainingHours)} ${formatDuration(t, remainingHours)}`;
 }
 
 /** A timeline heading: "3 hours before" or "The day before". */
