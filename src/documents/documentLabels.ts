@@ -20,7 +20,7 @@ import {
 } from '../i18n/formatQuantities';
 
 export function formatEra(t: TFunction, { eraCentury, year }: Recipe): string {
-  return joinDetails([t(`documents.century.${eraCentury}`), year?.toString()]);
+  return joinDetails(t(`documents.century.${eraCentury}`), year);
 }
 
 export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSystem): string {
@@ -30,10 +30,10 @@ export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSys
       ? t('documents.alcoholFreeWithout', { ingredient: getInlineIngredientName(alcohol) })
       : t('documents.alcoholFree');
   }
-  return joinDetails([
+  return joinDetails(
     t('documents.abv', { percent: getRoundedAbvPercent(recipe) }),
     t(`documents.drinks.${unitSystem}`, { count: getDrinksPerServing(recipe, unitSystem) }),
-  ]);
+  );
 }
 
 /** Undefined for a recipe without allergens. */
@@ -47,18 +47,18 @@ export function formatBatch(
   { recipe, servings }: MenuItem,
   unitSystem: UnitSystem,
 ): string {
-  return joinDetails([
+  return joinDetails(
     t('documents.serves', { count: servings }),
     formatVolume(t, getScaledVolumeMl(recipe, servings), unitSystem),
     t(`documents.temperature.${recipe.temperature}`),
-  ]);
+  );
 }
 
 export function formatMenuTotals(t: TFunction, items: readonly MenuItem[]): string {
-  return joinDetails([
+  return joinDetails(
     t('documents.recipeCount', { count: items.length }),
     t('documents.servingCount', { count: getTotalServings(items) }),
-  ]);
+  );
 }
 
 /** The scaled lines, each with its note and its optional mark folded into `detail`. */
@@ -71,7 +71,7 @@ export function formatRecipeLines(
     const text = formatLineQuantity(t, line, getScaleFactor(recipe, servings), unitSystem);
     const note = line.note?.replace(/^./, (letter) => letter.toUpperCase());
     const optionalMark = line.optional && t('documents.optional');
-    return { ...text, detail: joinDetails([optionalMark, note, text.detail]) };
+    return { ...text, detail: joinDetails(optionalMark, note, text.detail) };
   });
 }
 
@@ -88,7 +88,7 @@ export function formatShoppingSections(
       isOwned: section === 'owned',
       rows: shoppingList[section].map((row) => {
         const { name, amount, detail, notes } = formatShoppingRow(t, row, unitSystem);
-        return { name, amount, detail: joinDetails([detail, ...notes]) };
+        return { name, amount, detail: joinDetails(detail, ...notes) };
       }),
     }));
 }

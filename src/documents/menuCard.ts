@@ -90,7 +90,7 @@ function renderPunch(t: TFunction, recipe: Recipe, content: MenuCardContent): Ma
         <td class="picture">${renderIllustration(content.assets, recipe.id)}</td>
         <td class="description">
           <h2>${recipe.name}</h2>
-          <p class="metadata">${joinDetails([formatEra(t, recipe), temperature])}</p>
+          <p class="metadata">${joinDetails(formatEra(t, recipe), temperature)}</p>
           <p class="ingredients">${formatIngredientLine(recipe)}</p>
           ${content.items.length === 1 && html`<p class="history">${recipe.historyNote}</p>`}
           ${renderStrength(t, recipe, content.unitSystem)}

@@ -67,8 +67,8 @@ function renderSection(heading: string, rows: Markup[]): Markup | false {
   );
 }
 
-function renderTimelineRows(t: TFunction, { leadTimeHours, steps }: TimelineGroup): Markup[] {
-  return steps.map(({ text, isOptional, recipes }, index) => {
+function renderTimelineGroup(t: TFunction, { leadTimeHours, steps }: TimelineGroup): Markup {
+  const rows = steps.map(({ text, isOptional, recipes }, index) => {
     const recipeNames = recipes.map((recipe) => recipe.name).join(', ');
     return html`<table class="${index === 0 ? 'row' : 'row continued'}">
       <tr>
@@ -77,12 +77,13 @@ function renderTimelineRows(t: TFunction, { leadTimeHours, steps }: TimelineGrou
         <td>
           ${text}
           <p class="secondary">
-            ${joinDetails([isOptional && t('documents.optional'), recipeNames])}
+            ${joinDetails(isOptional && t('documents.optional'), recipeNames)}
           </p>
         </td>
       </tr>
     </table>`;
   });
+  return html`${rows}`;
 }
 
 function renderNameCell({ name, detail }: QuantityText): Markup {
@@ -168,13 +169,13 @@ function renderRecipe(
 /** The bar's sheet: what to start early, what to buy, and each recipe at its servings. */
 export function buildPrepSheetPdf(t: TFunction, content: PrepSheetContent): SharedPdf {
   const { title, items, shoppingList, unitSystem, assets } = content;
-  const timelineRows = buildTimeline(items).flatMap((group) => renderTimelineRows(t, group));
+  const timelineGroups = buildTimeline(items).map((group) => renderTimelineGroup(t, group));
   const body = html`<header>
       <p class="label display">${t('documents.prepSheet.label')}</p>
       <h1 dir="auto">${title}</h1>
       <p class="metadata">${formatMenuTotals(t, items)}</p>
     </header>
-    ${renderSection(t('documents.getAhead'), timelineRows)}
+    ${renderSection(t('documents.getAhead'), timelineGroups)}
     ${formatShoppingSections(t, shoppingList, unitSystem).map(({ heading, rows }) =>
       renderSection(heading, renderPurchasePairs(rows)),
     )}

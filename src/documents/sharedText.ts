@@ -42,10 +42,10 @@ export function buildRecipeText(
   );
   const timelineLines = buildTimeline([item]).flatMap(({ leadTimeHours, steps }) =>
     steps.map(({ text, isOptional }) => {
-      const heading = joinDetails([
+      const heading = joinDetails(
         formatLeadTime(t, leadTimeHours),
         isOptional && t('documents.optional'),
-      ]);
+      );
       return `• ${heading}: ${text}`;
     }),
   );

@@ -46,7 +46,8 @@ const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
 
-export function joinDetails(details: readonly (string | false | undefined)[]): string {
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...details: (string | number | false | null | undefined)[]): string {
   return details.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
@@ -172,7 +173,7 @@ export function formatShoppingRow(
   return {
     name: getNameForAmount(row.ingredient, amounts[0]),
     amount: formatAmounts(t, amounts),
-    detail: joinDetails(details) || undefined,
+    detail: joinDetails(...details) || undefined,
     notes: formatShoppingNotes(t, row, unitSystem),
   };
 }
