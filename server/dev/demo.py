@@ -2,11 +2,11 @@
 
 from pathlib import Path
 
-from sqlalchemy.dialects.postgresql import insert
-
-from jorum_server.account.models import User
+from jorum_server.auth.hashing import hash_token
+from jorum_server.auth.service import sign_in_user
+from jorum_server.auth.sessions import delete_session
 from jorum_server.config import DatabaseSettings
-from jorum_server.database import open_database_engine
+from jorum_server.database import begin_transaction, open_database_engine
 from jorum_server.sync.push import store_records
 from jorum_server.sync.schemas import PushRequest
 
@@ -15,12 +15,10 @@ DEMO_RECORDS_PATH = Path(__file__).with_name("demo_records.json")
 
 
 async def seed_demo_account(settings: DatabaseSettings) -> None:
-    """Create the account with its records. An existing account keeps its edits."""
+    """Push the demo records. Edits made since an earlier start are later, so they are kept."""
     rows = PushRequest.model_validate_json(DEMO_RECORDS_PATH.read_bytes()).records
     async with open_database_engine(settings) as engine:
-        async with engine.connect() as connection:
-            user_id = await connection.scalar(
-                insert(User).values(email=DEMO_EMAIL).on_conflict_do_nothing().returning(User.id)
-            )
-        if user_id is not None:
-            await store_records(engine, user_id, rows)
+        async with begin_transaction(engine) as connection:
+            token_hash = hash_token((await sign_in_user(connection, DEMO_EMAIL)).token)
+        await store_records(engine, token_hash, rows)
+        await delete_session(engine, token_hash)

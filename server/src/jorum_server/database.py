@@ -1,11 +1,11 @@
 """The engine, transactions and the declarative base."""
 
-from collections.abc import AsyncIterator
-from contextlib import AbstractAsyncContextManager, asynccontextmanager
+from collections.abc import AsyncIterator, Mapping
+from contextlib import AbstractAsyncContextManager, aclosing, asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import BigInteger, DateTime, MetaData, Text, event
+from sqlalchemy import BigInteger, CursorResult, DateTime, Executable, MetaData, Text, event
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -40,6 +40,7 @@ async def open_database_engine(settings: DatabaseSettings) -> AsyncIterator[Asyn
         # asyncpg parses the URL itself, so libpq options such as sslmode work.
         connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
         isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
@@ -58,6 +59,15 @@ def _reject_closed_connection(_dbapi: object, entry: ConnectionPoolEntry, _proxy
     driver_connection: Any = entry.driver_connection
     if driver_connection.is_closed():
         raise DisconnectionError
+
+
+async def execute_statement(
+    engine: AsyncEngine, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run one statement as its own transaction, and return its buffered result."""
+    # `async with engine.connect()` would close the connection in a separate task, which is slower.
+    async with aclosing(await engine.connect()) as connection:
+        return await connection.execute(statement, parameters)
 
 
 def begin_transaction(engine: AsyncEngine) -> AbstractAsyncContextManager[AsyncConnection]:

@@ -38,6 +38,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         lifespan=manage_lifespan,
         # Swagger UI would load its scripts from a third party.
         docs=None,
+        # While these are on, FastAPI looks for OpenTelemetry providers on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
     )

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from jorum_server.auth.hashing import compute_hmac
 from jorum_server.auth.models import CodeRequest
 from jorum_server.config import Settings
-from jorum_server.database import begin_transaction
+from jorum_server.database import begin_transaction, execute_statement
 from jorum_server.errors import RateLimitedError
 
 HOUR = timedelta(hours=1)
@@ -71,14 +71,12 @@ def get_client_network(client_host: str) -> str:
 
 
 async def exclude_from_email_limits(engine: AsyncEngine, request_id: int) -> None:
-    async with engine.connect() as connection:
-        await connection.execute(
-            update(CodeRequest).where(CodeRequest.id == request_id).values(email_hmac=None)
-        )
+    await execute_statement(
+        engine, update(CodeRequest).where(CodeRequest.id == request_id).values(email_hmac=None)
+    )
 
 
 async def purge_code_requests(engine: AsyncEngine) -> None:
-    async with engine.connect() as connection:
-        await connection.execute(
-            delete(CodeRequest).where(CodeRequest.requested_at < func.now() - DAY)
-        )
+    await execute_statement(
+        engine, delete(CodeRequest).where(CodeRequest.requested_at < func.now() - DAY)
+    )

@@ -15,7 +15,7 @@ from jorum_server.auth.rate_limit import exclude_from_email_limits, record_code_
 from jorum_server.auth.schemas import VerifyCodeResponse
 from jorum_server.auth.sessions import create_session
 from jorum_server.config import Settings
-from jorum_server.database import begin_transaction
+from jorum_server.database import begin_transaction, execute_statement
 from jorum_server.errors import InvalidCodeError, MailUnavailableError
 from jorum_server.limits import CODE_LIFETIME, MAX_CODE_ATTEMPTS
 
@@ -36,12 +36,12 @@ async def issue_code(engine: AsyncEngine, settings: Settings, email: str, client
         "expires_at": func.now() + CODE_LIFETIME,
         "attempt_count": 0,
     }
-    async with engine.connect() as connection:
-        await connection.execute(
-            insert(SignInCode)
-            .values(email_hmac=email_hmac, **values)
-            .on_conflict_do_update(index_elements=[SignInCode.email_hmac], set_=values)
-        )
+    await execute_statement(
+        engine,
+        insert(SignInCode)
+        .values(email_hmac=email_hmac, **values)
+        .on_conflict_do_update(index_elements=[SignInCode.email_hmac], set_=values),
+    )
 
 
 async def redeem_code(
@@ -83,5 +83,4 @@ async def sign_in_user(connection: AsyncConnection, email: str) -> VerifyCodeRes
 
 
 async def purge_expired_codes(engine: AsyncEngine) -> None:
-    async with engine.connect() as connection:
-        await connection.execute(delete(SignInCode).where(SignInCode.expires_at < func.now()))
+    await execute_statement(engine, delete(SignInCode).where(SignInCode.expires_at < func.now()))

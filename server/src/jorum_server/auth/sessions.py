@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from jorum_server.account.models import User
 from jorum_server.auth.hashing import hash_token
 from jorum_server.auth.models import UserSession
+from jorum_server.database import execute_statement
 from jorum_server.errors import UnauthenticatedError
 from jorum_server.limits import SESSION_IDLE_LIFETIME
 
@@ -39,29 +40,27 @@ async def create_session(connection: AsyncConnection, user_id: int) -> str:
     return token
 
 
-async def authenticate_token(engine: AsyncEngine, token: str) -> AuthenticatedUser:
-    token_hash = hash_token(token)
-    async with engine.connect() as connection:
-        row = (await connection.execute(_SELECT_SESSION, {"token_hash": token_hash})).first()
-        if row is None:
-            raise UnauthenticatedError
-        user_id, changed_at, idle_time = row
-        if idle_time > SESSION_IDLE_LIFETIME:
-            raise UnauthenticatedError
-        if idle_time > RENEWAL_INTERVAL:
-            await connection.execute(
-                update(UserSession)
-                .where(UserSession.token_hash == token_hash)
-                .values(last_used_at=func.now())
-            )
+async def authenticate_session(engine: AsyncEngine, token_hash: bytes) -> AuthenticatedUser:
+    """Return the session's user and renew the session, or raise UnauthenticatedError."""
+    row = (await execute_statement(engine, _SELECT_SESSION, {"token_hash": token_hash})).first()
+    if row is None:
+        raise UnauthenticatedError
+    user_id, changed_at, idle_time = row
+    if idle_time > SESSION_IDLE_LIFETIME:
+        raise UnauthenticatedError
+    if idle_time > RENEWAL_INTERVAL:
+        await execute_statement(
+            engine,
+            update(UserSession)
+            .where(UserSession.token_hash == token_hash)
+            .values(last_used_at=func.now()),
+        )
     return AuthenticatedUser(user_id, changed_at, token_hash)
 
 
 async def delete_session(engine: AsyncEngine, token_hash: bytes) -> None:
-    async with engine.connect() as connection:
-        await connection.execute(delete(UserSession).where(UserSession.token_hash == token_hash))
+    await execute_statement(engine, delete(UserSession).where(UserSession.token_hash == token_hash))
 
 
 async def purge_expired_sessions(engine: AsyncEngine) -> None:
-    async with engine.connect() as connection:
-        await connection.execute(delete(UserSession).where(_IDLE_TIME > SESSION_IDLE_LIFETIME))
+    await execute_statement(engine, delete(UserSession).where(_IDLE_TIME > SESSION_IDLE_LIFETIME))

@@ -3,6 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
+from jorum_server.database import execute_statement
 from jorum_server.dependencies import EngineDep
 from jorum_server.errors import describe_errors
 from jorum_server.schemas import ApiModel
@@ -17,6 +18,5 @@ class HealthResponse(ApiModel):
 @router.get("/health", responses=describe_errors())
 async def get_health(engine: EngineDep) -> HealthResponse:
     """Answer 200 when the database answers."""
-    async with engine.connect() as connection:
-        await connection.execute(select(1))
+    await execute_statement(engine, select(1))
     return HealthResponse(status="ok")

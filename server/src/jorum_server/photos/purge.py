@@ -7,7 +7,7 @@ from sqlalchemy import and_, case, delete, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from jorum_server.account.service import lock_user
-from jorum_server.database import begin_transaction
+from jorum_server.database import begin_transaction, execute_statement
 from jorum_server.limits import UNUSED_PHOTO_RETENTION
 from jorum_server.photos.models import Photo
 from jorum_server.photos.storage import PhotoStorage
@@ -21,11 +21,10 @@ _IS_EXPIRED = Photo.unused_since < func.now() - UNUSED_PHOTO_RETENTION
 
 
 async def purge_unused_photos(engine: AsyncEngine, storage: PhotoStorage) -> None:
-    async with engine.connect() as connection:
-        user_ids = await connection.scalars(
-            select(Photo.user_id).where(_HAS_USAGE_CHANGED | _IS_EXPIRED).distinct()
-        )
-    for user_id in user_ids:
+    result = await execute_statement(
+        engine, select(Photo.user_id).where(_HAS_USAGE_CHANGED | _IS_EXPIRED).distinct()
+    )
+    for user_id in result.scalars():
         await _purge_user_photos(engine, storage, user_id)
 
 

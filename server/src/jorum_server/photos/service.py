@@ -3,7 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from jorum_server.account.service import lock_user
-from jorum_server.database import begin_transaction
+from jorum_server.database import begin_transaction, execute_statement
 from jorum_server.errors import PhotoNotFoundError, PhotoQuotaExceededError, UnauthenticatedError
 from jorum_server.limits import MAX_PHOTO_BYTES_PER_USER
 from jorum_server.photos.models import Photo
@@ -42,10 +42,9 @@ async def save_photo(
 async def load_photo(
     engine: AsyncEngine, storage: PhotoStorage, user_id: int, photo_id: str
 ) -> bytes:
-    async with engine.connect() as connection:
-        statement = select(Photo.id).where(Photo.user_id == user_id, Photo.id == photo_id)
-        if await connection.scalar(statement) is None:
-            raise PhotoNotFoundError
+    statement = select(Photo.id).where(Photo.user_id == user_id, Photo.id == photo_id)
+    if (await execute_statement(engine, statement)).first() is None:
+        raise PhotoNotFoundError
     try:
         return await storage.read_photo(user_id, photo_id)
     except FileNotFoundError:

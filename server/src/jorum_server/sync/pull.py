@@ -7,6 +7,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from jorum_server.auth.sessions import AuthenticatedUser
+from jorum_server.database import execute_statement
 from jorum_server.errors import SinceExpiredError, UnauthenticatedError
 from jorum_server.limits import MAX_PAGE_BYTES, MAX_PAGE_RECORDS
 from jorum_server.sync.page_token import EPOCH, PageCursor
@@ -47,9 +48,8 @@ async def read_page(
     if cursor is None and changed_after >= user.changed_at:
         return Page("", None, next_since)
 
-    async with engine.connect() as connection:
-        parameters = {"user_id": user.id, "changed_after": changed_after}
-        row = (await connection.execute(_SELECT_PAGE, parameters)).first()
+    parameters = {"user_id": user.id, "changed_after": changed_after}
+    row = (await execute_statement(engine, _SELECT_PAGE, parameters)).first()
     if row is None:
         raise UnauthenticatedError
     if since is not None and row.purged_until is not None and since < row.purged_until:

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from jorum_server.account.models import User
 from jorum_server.account.service import lock_user
-from jorum_server.database import begin_transaction
+from jorum_server.database import begin_transaction, execute_statement
 from jorum_server.limits import TOMBSTONE_RETENTION
 from jorum_server.sync.models import StoredRecord
 
@@ -13,11 +13,10 @@ _IS_EXPIRED_TOMBSTONE = and_(
 
 
 async def purge_tombstones(engine: AsyncEngine) -> None:
-    async with engine.connect() as connection:
-        user_ids = await connection.scalars(
-            select(StoredRecord.user_id).where(_IS_EXPIRED_TOMBSTONE).distinct()
-        )
-    for user_id in user_ids:
+    result = await execute_statement(
+        engine, select(StoredRecord.user_id).where(_IS_EXPIRED_TOMBSTONE).distinct()
+    )
+    for user_id in result.scalars():
         await _purge_user_tombstones(engine, user_id)
 
 

@@ -1,12 +1,14 @@
+"""The most frequent requests. They skip CurrentUser and EngineDep, which are slow to resolve."""
+
 from datetime import UTC, datetime
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 from pydantic_core import to_json
 
-from jorum_server.auth.dependencies import CurrentUser
+from jorum_server.auth.dependencies import UnverifiedTokenHash
+from jorum_server.auth.sessions import authenticate_session
 from jorum_server.body_limit import create_limited_route_class
-from jorum_server.dependencies import EngineDep
 from jorum_server.errors import (
     VALIDATION_RESPONSE,
     InvalidRequestError,
@@ -34,8 +36,8 @@ router = APIRouter(
     responses=VALIDATION_RESPONSE | describe_errors(UnauthenticatedError, SinceExpiredError),
 )
 async def pull_records(
-    user: CurrentUser,
-    engine: EngineDep,
+    token_hash: UnverifiedTokenHash,
+    request: Request,
     since: Annotated[
         Timestamp | None, Query(description="The last pull's `nextSince`, the same on every page.")
     ] = None,
@@ -49,9 +51,10 @@ async def pull_records(
     ] = None,
 ) -> Response:
     """Return one page of the records that changed after `since`, tombstones included."""
+    engine = request.app.state.engine
     page = await read_page(
         engine,
-        user,
+        user=await authenticate_session(engine, token_hash),
         since=datetime.fromisoformat(since) if since else None,
         cursor=decode_page_token(page_token) if page_token else None,
     )
@@ -70,9 +73,11 @@ async def pull_records(
         InvalidRequestError, UnauthenticatedError, PushTooLargeError, RecordQuotaExceededError
     ),
 )
-async def push_records(body: PushRequest, user: CurrentUser, engine: EngineDep) -> Response:
+async def push_records(
+    body: PushRequest, token_hash: UnverifiedTokenHash, request: Request
+) -> Response:
     """Store each record whose `updatedAt` is later than the stored one's, in one transaction."""
-    bodies = await store_records(engine, user.id, body.records)
+    bodies = await store_records(request.app.state.engine, token_hash, body.records)
     return _build_records_response(",".join(bodies), {})
 
 
