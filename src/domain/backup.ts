@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {
-  getRecordId,
+  indexLatestRecords,
   isStrictlyLater,
   isTombstone,
   type RecordType,
@@ -94,15 +94,6 @@ export async function readBackup(file: {
   return file.sizeBytes > MAX_BACKUP_BYTES
     ? refuse('tooLarge')
     : parseBackup(await file.readText());
-}
-
-function indexLatestRecords(records: readonly UserRecord[]): Map<string, UserRecord> {
-  const recordsById = new Map<string, UserRecord>();
-  for (const record of records) {
-    const other = recordsById.get(getRecordId(record));
-    if (!other || isStrictlyLater(record, other)) recordsById.set(getRecordId(record), record);
-  }
-  return recordsById;
 }
 
 /** Undefined for a tombstone of a record that the user does not see on this device either. */

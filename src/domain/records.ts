@@ -93,3 +93,13 @@ export function getUsedPhotoId(record: UserRecord): string | undefined {
 export function getUsedPhotoIds(records: UserRecord[]): Set<string> {
   return new Set(records.map(getUsedPhotoId).filter((photoId) => photoId !== undefined));
 }
+
+/** Indexes by record id. Of several records with one id, the latest is kept. */
+export function indexLatestRecords(records: readonly UserRecord[]): Map<string, UserRecord> {
+  const recordsById = new Map<string, UserRecord>();
+  for (const record of records) {
+    const other = recordsById.get(getRecordId(record));
+    if (!other || isStrictlyLater(record, other)) recordsById.set(getRecordId(record), record);
+  }
+  return recordsById;
+}

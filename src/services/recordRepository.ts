@@ -2,6 +2,7 @@ import {
   buildRecordId,
   getRecordId,
   getUsedPhotoId,
+  indexLatestRecords,
   isStrictlyLater,
   type RecordOfType,
   type RecordType,
@@ -187,13 +188,7 @@ export function createRecordRepository({
   }
 
   async function importRecords(records: UserRecord[]): Promise<void> {
-    const latestRecordsById = new Map<string, UserRecord>();
-    for (const record of records) {
-      const other = latestRecordsById.get(getRecordId(record));
-      if (!other || isStrictlyLater(record, other)) {
-        latestRecordsById.set(getRecordId(record), record);
-      }
-    }
+    const latestRecordsById = indexLatestRecords(records);
     try {
       await updateStoredRecords([...latestRecordsById.keys()], (current, id) => {
         const record = latestRecordsById.get(id);
