@@ -15,13 +15,9 @@ import {
   formatLineQuantity,
   formatShoppingRow,
   formatVolume,
-  joinDetails,
   type QuantityText,
 } from '../i18n/formatQuantities';
-
-export function formatEra(t: TFunction, { eraCentury, year }: Recipe): string {
-  return joinDetails(t(`documents.century.${eraCentury}`), year);
-}
+import { joinDetails } from '../i18n/joinText';
 
 export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSystem): string {
   if (getRecipeStrength(recipe) === 'alcoholFree') {
@@ -38,7 +34,9 @@ export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSys
 
 /** Undefined for a recipe without allergens. */
 export function formatAllergens(t: TFunction, recipe: Recipe): string | undefined {
-  const names = getRecipeAllergens(recipe).map((allergen) => t(`documents.allergen.${allergen}`));
+  const names = getRecipeAllergens(recipe).map((allergen) =>
+    t(`recipes.allergens.${allergen}`).toLowerCase(),
+  );
   return names.length > 0 ? t('documents.contains', { allergens: names.join(', ') }) : undefined;
 }
 

@@ -4,10 +4,10 @@ import type { Recipe } from '../catalog/types';
 import type { UnitSystem } from '../domain/measures';
 import type { MenuItem } from '../domain/menu';
 import { compareByCategory } from '../domain/recipeSorting';
-import { joinDetails } from '../i18n/formatQuantities';
+import { formatEra } from '../i18n/formatRecipes';
+import { joinDetails } from '../i18n/joinText';
 import type { DocumentAssets } from '../services/documentAssets';
 import type { SharedPdf } from '../services/sharing';
-import { formatEra } from './documentLabels';
 import { html, type Markup } from './markup';
 import { printColors, renderDocument, renderIllustration, renderStrength } from './pdfLayout';
 

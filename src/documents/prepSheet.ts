@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { buildTimeline, type MenuItem, type TimelineGroup } from '../domain/menu';
-import { formatLeadTime, joinDetails, type QuantityText } from '../i18n/formatQuantities';
+import { formatLeadTime, type QuantityText } from '../i18n/formatQuantities';
+import { joinDetails } from '../i18n/joinText';
 import type { DocumentAssets } from '../services/documentAssets';
 import type { SharedPdf } from '../services/sharing';
 import {

@@ -2,11 +2,12 @@ import type { TFunction } from 'i18next';
 import type { UnitSystem } from '../domain/measures';
 import { buildTimeline, type MenuItem } from '../domain/menu';
 import type { ShoppingList } from '../domain/shoppingList';
-import { formatLeadTime, joinDetails, type QuantityText } from '../i18n/formatQuantities';
+import { formatLeadTime, type QuantityText } from '../i18n/formatQuantities';
+import { formatEra } from '../i18n/formatRecipes';
+import { joinDetails } from '../i18n/joinText';
 import {
   formatAllergens,
   formatBatch,
-  formatEra,
   formatMenuTotals,
   formatRecipeLines,
   formatShoppingSections,

@@ -11,6 +11,7 @@ import {
   getUsedAmounts,
 } from '../domain/shoppingAmounts';
 import type { ShoppingRow } from '../domain/shoppingList';
+import { joinDetails } from './joinText';
 
 export interface QuantityText {
   /** The ingredient's name, singular after "1" or "½". */
@@ -24,8 +25,6 @@ export interface ShoppingRowText extends QuantityText {
   /** Sentences on what else the amount includes, and on what the user could use instead. */
   notes: string[];
 }
-
-export const DETAIL_SEPARATOR = ' · ';
 
 const DECIMAL_UNITS: readonly DisplayUnit[] = ['l', 'kg'];
 
@@ -45,11 +44,6 @@ const FRACTION_GLYPHS: Record<number, string> = {
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 const HOURS_PER_WEEK = 7 * HOURS_PER_DAY;
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...details: (string | number | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(DETAIL_SEPARATOR);
-}
 
 function formatFraction(value: number): string {
   const whole = Math.floor(value);
