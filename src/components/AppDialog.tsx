@@ -12,7 +12,9 @@ import { Overlay } from './Overlay';
 export interface DialogAction {
   label: string;
   variant?: ButtonVariant;
+  /** While an action is busy, the dialog cannot be dismissed. */
   isBusy?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -37,9 +39,11 @@ export function AppDialog({
 }: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isBusy = actions.some((action) => action.isBusy);
   const cancelAction: DialogAction = {
     label: dismissLabel ?? t('common.cancel'),
     variant: 'outlined',
+    isDisabled: isBusy,
     onPress: onDismiss,
   };
   const hasStackedButtons = actions.length > 1;
@@ -49,8 +53,8 @@ export function AppDialog({
     <Overlay label={title}>
       <Dialog
         visible
-        dismissable={children === undefined}
-        dismissableBackButton
+        dismissable={children === undefined && !isBusy}
+        dismissableBackButton={!isBusy}
         onDismiss={onDismiss}
         style={styles.dialog}
       >

@@ -29,6 +29,8 @@ interface BottomSheetProps {
   headerAction?: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** Fills the screen's height, and leaves scrolling to a list in `children`. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
@@ -47,7 +49,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
         onDismiss={props.onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.modalContent}
+        contentContainerStyle={[styles.modalContent, props.isFullHeight && layoutStyles.fill]}
       >
         <SheetPanel {...props} />
       </Modal>
@@ -60,6 +62,7 @@ function SheetPanel({
   onDismiss,
   headerAction,
   footer,
+  isFullHeight,
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -80,7 +83,12 @@ function SheetPanel({
 
   return (
     <Animated.View
-      style={[styles.panel, { paddingBottom: Math.max(insets.bottom, 12) }, slideStyle]}
+      style={[
+        styles.panel,
+        isFullHeight && layoutStyles.fill,
+        { paddingBottom: Math.max(insets.bottom, 12) },
+        slideStyle,
+      ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
@@ -100,9 +108,13 @@ function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollView>
+      {isFullHeight ? (
+        <View style={[styles.body, layoutStyles.fill]}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+      )}
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

@@ -15,6 +15,7 @@ interface StepperProps {
   valueText: string;
   min: number;
   max: number;
+  step?: number;
   onChange: (value: number) => void;
   /** Makes the value a button, which opens other ways to enter it. */
   onPressValue?: () => void;
@@ -26,6 +27,7 @@ export function Stepper({
   valueText,
   min,
   max,
+  step = 1,
   onChange,
   onPressValue,
 }: StepperProps): ReactElement {
@@ -33,7 +35,7 @@ export function Stepper({
 
   function changeValueBy(delta: number): void {
     playLightHaptic();
-    onChange(value + delta);
+    onChange(Math.min(max, Math.max(min, value + delta)));
   }
 
   const valueLabel = (
@@ -48,7 +50,7 @@ export function Stepper({
         icon="remove"
         label={t('common.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => changeValueBy(-1)}
+        onPress={() => changeValueBy(-step)}
       />
       {onPressValue ? (
         <AppPressable aria-label={valueText} onPress={onPressValue} style={styles.value}>
@@ -62,7 +64,7 @@ export function Stepper({
         icon="add"
         label={t('common.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => changeValueBy(1)}
+        onPress={() => changeValueBy(step)}
       />
     </View>
   );

@@ -1,0 +1,139 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { ingredients } from '../../catalog';
+import {
+  INGREDIENT_CATEGORIES,
+  type Ingredient,
+  type IngredientCategory,
+} from '../../catalog/types';
+import { ChipRow, ToggleChip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { layoutStyles } from '../../components/layoutStyles';
+import { keyboardScrollProps, Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { getIngredientAvailability, isIngredientAvailable } from '../../domain/inventory';
+import { searchIngredients } from '../../domain/search';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useScreenLayout } from '../../theme/useScreenLayout';
+import { InventoryRow } from './InventoryRow';
+
+const nameCollator = new Intl.Collator('en');
+
+/** By category, then by name. */
+const SORTED_INGREDIENTS = ingredients
+  .filter((ingredient) => !ingredient.isAlwaysAvailable)
+  .sort(
+    (first, second) =>
+      INGREDIENT_CATEGORIES.indexOf(first.category) -
+        INGREDIENT_CATEGORIES.indexOf(second.category) ||
+      nameCollator.compare(first.name, second.name),
+  );
+
+function useInventoryCounts(): { tickedCount: number; coveredCount: number } {
+  return useAppState(
+    useShallow(({ inventory }) => {
+      const available = SORTED_INGREDIENTS.filter(({ id }) => isIngredientAvailable(id, inventory));
+      const ticked = available.filter(
+        ({ id }) => getIngredientAvailability(id, inventory).isTicked,
+      );
+      return { tickedCount: ticked.length, coveredCount: available.length - ticked.length };
+    }),
+  );
+}
+
+export function InventoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { tabBarClearance } = useScreenLayout();
+  const { state } = useAppStore();
+  const counts = useInventoryCounts();
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<IngredientCategory | null>(null);
+  // Fixed when "In stock" is selected, so that a row unticked by mistake stays in view.
+  const [stockedIds, setStockedIds] = useState<ReadonlySet<string> | null>(null);
+  const listRef = useRef<FlatList<Ingredient>>(null);
+
+  const visibleIngredients = useMemo(() => {
+    const matches = new Set(searchIngredients(query));
+    return SORTED_INGREDIENTS.filter(
+      (ingredient) =>
+        matches.has(ingredient) &&
+        (category === null || ingredient.category === category) &&
+        (stockedIds === null || stockedIds.has(ingredient.id)),
+    );
+  }, [query, category, stockedIds]);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [visibleIngredients]);
+
+  function toggleStockFilter(): void {
+    setStockedIds(stockedIds ? null : new Set(state.getState().inventory.keys()));
+  }
+
+  function showAllIngredients(): void {
+    setQuery('');
+    setCategory(null);
+    setStockedIds(null);
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Inventory')} summary={t('inventory.summary', counts)}>
+        <SearchField
+          placeholder={t('inventory.searchPlaceholder')}
+          query={query}
+          onChangeQuery={setQuery}
+        />
+        <ChipRow>
+          <ToggleChip
+            icon="checkbox-outline"
+            label={t('inventory.inStock')}
+            isSelected={stockedIds !== null}
+            onToggle={toggleStockFilter}
+          />
+          {INGREDIENT_CATEGORIES.map((value) => (
+            <ToggleChip
+              key={value}
+              label={t(`inventory.categories.${value}`)}
+              isSelected={value === category}
+              onToggle={() => setCategory(value === category ? null : value)}
+            />
+          ))}
+        </ChipRow>
+      </TabHeader>
+      <FlatList
+        {...keyboardScrollProps}
+        ref={listRef}
+        data={visibleIngredients}
+        initialNumToRender={14}
+        windowSize={7}
+        renderItem={({ item, index }) => (
+          <InventoryRow
+            ingredient={item}
+            isFirstInCategory={visibleIngredients[index - 1]?.category !== item.category}
+            isLastInCategory={visibleIngredients[index + 1]?.category !== item.category}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            scene="search"
+            title={t('inventory.noResults.title')}
+            message={t('inventory.noResults.message')}
+            actionLabel={t('inventory.noResults.action')}
+            onAction={showAllIngredients}
+          />
+        }
+        contentContainerStyle={[
+          layoutStyles.content,
+          layoutStyles.grow,
+          { paddingBottom: tabBarClearance },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+import { AppButton } from '../../components/AppButton';
+import { EmptyState } from '../../components/EmptyState';
+import { layoutStyles } from '../../components/layoutStyles';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { ScreenTitle, StackHeader } from '../../components/ScreenHeader';
+import { formatMenuTotals } from '../../documents/documentLabels';
+import { moveRecipe } from '../../domain/lists';
+import { getMenuItems } from '../../domain/menu';
+import type { RecipeList } from '../../domain/records';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useActions, useAppState } from '../../hooks/useAppStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { ListEditDialog, type ListEditStep } from '../shared/ListEditDialog';
+import { MissingListScreen } from '../shared/MissingListScreen';
+import { AddRecipesSheet } from './AddRecipesSheet';
+import { MenuItemCard } from './MenuItemCard';
+import { ShareListButton } from './ShareListButton';
+import { Timeline } from './Timeline';
+
+const DRAG_ACTIVATION_DISTANCE = 8;
+
+export function ListDetailScreen({ route }: ScreenProps<'ListDetail'>): ReactElement {
+  const list = useAppState(({ lists }) => lists.find(({ id }) => id === route.params.listId));
+  return list ? <ListDetail list={list} /> : <MissingListScreen />;
+}
+
+function ListDetail({ list }: { list: RecipeList }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { editList } = useActions();
+  const [editStep, setEditStep] = useState<ListEditStep | null>(null);
+  const [isAddingRecipes, setIsAddingRecipes] = useState(false);
+  const items = useMemo(() => getMenuItems(list), [list]);
+  const hasItems = items.length > 0;
+  // Only vertical movement starts a drag, which leaves the swipe back to the navigator.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+    [],
+  );
+
+  function moveItem(fromIndex: number, toIndex: number): void {
+    const [item, target] = [items[fromIndex], items[toIndex]];
+    if (!item || !target) return;
+    void editList(list.id, (current) => moveRecipe(current, item.recipe.id, target.recipe.id));
+  }
+
+  return (
+    <Screen>
+      <StackHeader>
+        {hasItems && <ShareListButton title={list.name} items={items} />}
+        <RoundButton
+          icon="ellipsis-horizontal"
+          label={t('lists.options', { name: list.name })}
+          onPress={() => setEditStep('menu')}
+        />
+      </StackHeader>
+      <ReorderableList
+        testID="menu-items"
+        data={items}
+        keyExtractor={({ recipe }) => recipe.id}
+        panGesture={panGesture}
+        shouldUpdateActiveItem
+        onReorder={({ from, to }) => moveItem(from, to)}
+        renderItem={({ item, index }) => (
+          <MenuItemCard
+            {...item}
+            list={list}
+            onMoveUp={index > 0 ? () => moveItem(index, index - 1) : undefined}
+            onMoveDown={index < items.length - 1 ? () => moveItem(index, index + 1) : undefined}
+          />
+        )}
+        ListHeaderComponent={
+          <ScreenTitle
+            title={list.name}
+            summary={hasItems ? formatMenuTotals(t, items) : undefined}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            scene="lists"
+            title={t('lists.detail.emptyTitle')}
+            message={t('lists.detail.emptyMessage')}
+            actionLabel={t('lists.detail.addRecipes')}
+            onAction={() => setIsAddingRecipes(true)}
+          />
+        }
+        ListFooterComponent={
+          hasItems ? (
+            <View>
+              <AppButton
+                isSmall
+                variant="outlined"
+                icon="add"
+                label={t('lists.detail.addRecipes')}
+                onPress={() => setIsAddingRecipes(true)}
+              />
+              <Timeline items={items} />
+            </View>
+          ) : null
+        }
+        contentContainerStyle={[layoutStyles.content, styles.content]}
+      />
+      {hasItems && (
+        <ScreenFooter>
+          <AppButton
+            icon="cart-outline"
+            label={t('lists.shopping.title')}
+            onPress={() => navigation.navigate('ShoppingList', { listId: list.id })}
+            style={layoutStyles.fill}
+          />
+        </ScreenFooter>
+      )}
+      {isAddingRecipes && (
+        <AddRecipesSheet list={list} onDismiss={() => setIsAddingRecipes(false)} />
+      )}
+      {editStep && (
+        <ListEditDialog
+          list={list}
+          step={editStep}
+          onChangeStep={setEditStep}
+          onDelete={() => navigation.goBack()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: spacing.screenMargin } });

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import type { RecipeLine } from '../../catalog/types';
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { layoutStyles } from '../../components/layoutStyles';
+import { getIngredientAvailability, isIngredientAvailable } from '../../domain/inventory';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppState } from '../../hooks/useAppStore';
+import { formatLineQuantity } from '../../i18n/formatQuantities';
+import { formatCoveredBy } from '../../i18n/formatRecipes';
+import { joinDetails } from '../../i18n/joinText';
+import { useScreenLayout } from '../../theme/useScreenLayout';
+
+const MARKS_BY_STATUS = {
+  have: { name: 'checkmark-circle', tone: 'success' },
+  missing: { name: 'ellipse-outline', tone: 'danger' },
+  notInStock: { name: 'ellipse-outline', tone: 'neutral' },
+} as const;
+
+interface IngredientLineProps {
+  line: RecipeLine;
+  scaleFactor: number;
+}
+
+export function IngredientLine({ line, scaleFactor }: IngredientLineProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { isCompact } = useScreenLayout();
+  const { ingredientId } = line;
+  const units = useAppState((state) => state.settings.units);
+  const isAvailable = useAppState(({ inventory }) =>
+    isIngredientAvailable(ingredientId, inventory),
+  );
+  const coveredByIds = useAppState(
+    useShallow(({ inventory }) => {
+      const availability = getIngredientAvailability(ingredientId, inventory);
+      return availability.isTicked ? [] : availability.coveredByIds;
+    }),
+  );
+
+  const { name, amount, detail } = formatLineQuantity(t, line, scaleFactor, units);
+  const notes = [
+    joinDetails(line.optional && t('recipes.optional'), line.note, detail),
+    coveredByIds.length > 0 ? formatCoveredBy(t, coveredByIds) : '',
+  ].filter(Boolean);
+  const absentStatus = line.optional ? 'notInStock' : 'missing';
+  const status = isAvailable ? 'have' : absentStatus;
+  const statusLabel = t(`recipes.detail.lineStatus.${status}`);
+
+  return (
+    <AppPressable
+      aria-label={[`${amount} ${name}`, ...notes, statusLabel].join(', ')}
+      onPress={() => navigation.push('IngredientDefinition', { ingredientId })}
+      style={[layoutStyles.groupRow, layoutStyles.buttonRow]}
+    >
+      {!isCompact && (
+        <AppText variant="subheading" style={styles.amountColumn}>
+          {amount}
+        </AppText>
+      )}
+      <View style={layoutStyles.fill}>
+        <AppText>
+          {isCompact && <AppText variant="subheading">{amount} </AppText>}
+          {name}
+        </AppText>
+        {notes.map((note) => (
+          <AppText key={note} variant="caption" tone="neutral">
+            {note}
+          </AppText>
+        ))}
+      </View>
+      {status === 'missing' && (
+        <AppText variant="metadata" tone="danger">
+          {statusLabel}
+        </AppText>
+      )}
+      <Icon {...MARKS_BY_STATUS[status]} size={21} />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({ amountColumn: { width: 76 } });

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+/** Shown when a sync deletes the list that is open. */
+export function MissingListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <StackHeader />
+      <ScreenScrollView>
+        <EmptyState
+          scene="lists"
+          title={t('lists.missing.title')}
+          actionLabel={t('lists.missing.action')}
+          onAction={() => navigation.popTo('Tabs', { screen: 'Lists' })}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getRecipe } from '../../catalog';
+import { Callout } from '../../components/Callout';
+import { RowGroup } from '../../components/Card';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { ScreenTitle, StackHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { buildShoppingListText } from '../../documents/sharedText';
+import { getMenuItems, getTotalServings, type MenuItem } from '../../domain/menu';
+import { buildShoppingList } from '../../domain/shoppingList';
+import { useAppState } from '../../hooks/useAppStore';
+import { useShare } from '../../hooks/useShare';
+import { joinDetails } from '../../i18n/joinText';
+import type { ScreenProps } from '../../navigation/routes';
+import { MissingListScreen } from '../shared/MissingListScreen';
+import { ShoppingListRow } from './ShoppingListRow';
+
+export function ShoppingListScreen({
+  route: { params },
+}: ScreenProps<'ShoppingList'>): ReactElement {
+  const lists = useAppState((state) => state.lists);
+  if ('recipeId' in params) {
+    const recipe = getRecipe(params.recipeId);
+    return <ShoppingList title={recipe.name} items={[{ recipe, servings: params.servings }]} />;
+  }
+  const list = lists.find(({ id }) => id === params.listId);
+  return list ? (
+    <ShoppingList title={list.name} items={getMenuItems(list)} />
+  ) : (
+    <MissingListScreen />
+  );
+}
+
+interface ShoppingListProps {
+  title: string;
+  items: readonly MenuItem[];
+}
+
+function ShoppingList({ title, items }: ShoppingListProps): ReactElement {
+  const { t } = useTranslation();
+  const runShareTask = useShare();
+  const inventory = useAppState((state) => state.inventory);
+  const unitSystem = useAppState((state) => state.settings.units);
+  const shoppingList = useMemo(() => buildShoppingList(items, inventory), [items, inventory]);
+
+  function shareAsText(): Promise<void> {
+    return runShareTask((sharing) =>
+      sharing.shareText(buildShoppingListText(t, { title, items, shoppingList, unitSystem })),
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader>
+        <RoundButton icon="share-outline" label={t('lists.shopping.share')} onPress={shareAsText} />
+      </StackHeader>
+      <ScreenScrollView>
+        <ScreenTitle
+          title={t('lists.shopping.title')}
+          summary={joinDetails(title, t('lists.servingCount', { count: getTotalServings(items) }))}
+        />
+        {shoppingList.toBuy.length === 0 && (
+          <Callout
+            icon="checkmark-done"
+            tone="success"
+            title={t('lists.shopping.doneTitle')}
+            message={t('lists.shopping.doneMessage')}
+          />
+        )}
+        {(['toBuy', 'owned'] as const).map(
+          (section) =>
+            shoppingList[section].length > 0 && (
+              <Section key={section} label={t(`lists.shopping.${section}`)}>
+                <RowGroup>
+                  {shoppingList[section].map((row) => (
+                    <ShoppingListRow
+                      key={row.ingredient.id}
+                      row={row}
+                      isOwned={section === 'owned'}
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
+            ),
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
