@@ -20,7 +20,7 @@ from jorum_server.config import Settings
 @dataclass(frozen=True)
 class ApiProcess:
     port: int
-    pid: int
+    process: subprocess.Popen[bytes]
     log_path: Path
 
     @property
@@ -28,11 +28,17 @@ class ApiProcess:
         return f"http://127.0.0.1:{self.port}"
 
     def get_workers(self) -> list[psutil.Process]:
-        children = psutil.Process(self.pid).children()
+        children = psutil.Process(self.process.pid).children()
         return [child for child in children if "--multiprocessing-fork" in child.cmdline()]
 
     def wait_for_worker_starts(self, start_count: int) -> None:
-        wait_until(lambda: self.log_path.read_text().count("startup complete") >= start_count)
+        def has_started() -> bool:
+            log = self.log_path.read_text()
+            if self.process.poll() is not None:
+                raise RuntimeError(f"uvicorn exited with {self.process.returncode}:\n{log}")
+            return "Uvicorn running" in log and log.count("startup complete") >= start_count
+
+        wait_until(has_started)
 
 
 def build_environment(settings: Settings) -> dict[str, str]:
@@ -44,18 +50,21 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 
 @contextmanager
-def run_api_process(settings: Settings, worker_count: int, *options: str) -> Iterator[ApiProcess]:
+def run_api_process(
+    settings: Settings, worker_count: int, *options: str, python_path: Path = Path(sys.executable)
+) -> Iterator[ApiProcess]:
     port = find_free_port()
-    command = [sys.executable, "-m", "uvicorn", "--factory", "jorum_server.main:create_app"]
+    command = [str(python_path), "-m", "uvicorn", "--factory", "jorum_server.main:create_app"]
     command += ["--port", str(port), "--workers", str(worker_count), *options]
-    with TemporaryDirectory() as log_directory:
-        log_path = Path(log_directory, "uvicorn.log")
-        with log_path.open("w") as log_file:
+    environment = build_environment(settings)
+    with TemporaryDirectory() as directory:
+        log_path = Path(directory, "uvicorn.log")
+        with log_path.open("w") as log:
             process = subprocess.Popen(
-                command, env=build_environment(settings), stdout=log_file, stderr=log_file
+                command, cwd=directory, env=environment, stdout=log, stderr=log
             )
         try:
-            api = ApiProcess(port, process.pid, log_path)
+            api = ApiProcess(port, process, log_path)
             api.wait_for_worker_starts(worker_count)
             yield api
         finally:

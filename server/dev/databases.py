@@ -40,13 +40,19 @@ def prepare_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(server_url: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of `server_url`."""
+def create_empty_database(server_url: str) -> Iterator[str]:
+    """Yield the URL of a new database on the server of `server_url`, and drop it on exit."""
     name = f"jorum_temporary_{secrets.token_hex(6)}"
-    database_url = replace_database_name(server_url, name)
     run_sql(server_url, f"CREATE DATABASE {name}")
     try:
-        migrate_database(DatabaseSettings(database_url=database_url))
-        yield database_url
+        yield replace_database_name(server_url, name)
     finally:
         run_sql(server_url, f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@contextmanager
+def create_temporary_database(server_url: str) -> Iterator[str]:
+    """Like `create_empty_database`, with the migrations applied."""
+    with create_empty_database(server_url) as database_url:
+        migrate_database(DatabaseSettings(database_url=database_url))
+        yield database_url

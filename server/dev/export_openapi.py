@@ -1,12 +1,16 @@
 """Write openapi.json, from which the app's API types are generated."""
 
 import json
-from pathlib import Path
 
-from dev.settings import DATA_DIRECTORY, create_development_settings, get_test_server_url
+from dev.settings import (
+    DATA_DIRECTORY,
+    SERVER_DIRECTORY,
+    create_development_settings,
+    get_test_server_url,
+)
 from jorum_server.main import create_app
 
-OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 
 
 def render_openapi() -> str:

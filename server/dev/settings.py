@@ -5,7 +5,8 @@ from pathlib import Path
 
 from jorum_server.config import Settings
 
-DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
+SERVER_DIRECTORY = Path(__file__).parent.parent
+DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 
 def get_development_database_url() -> str:

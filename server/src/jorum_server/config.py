@@ -23,7 +23,8 @@ class Settings(DatabaseSettings):
 
     smtp_host: str
     smtp_port: Annotated[int, Field(ge=1, le=65535)] | None = None
-    smtp_from: str
+    # An address, or "Name <address>".
+    smtp_from: Annotated[str, Field(pattern=r"^[^@\r\n]+@[^@\s]+$")]
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None

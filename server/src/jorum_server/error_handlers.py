@@ -22,6 +22,8 @@ def add_error_handlers(app: FastAPI) -> None:
     for error_class in (
         OSError,
         sqlalchemy_errors.InterfaceError,
+        # From asyncpg, between a backend's termination notice and the close of its socket.
+        sqlalchemy_errors.InternalError,
         sqlalchemy_errors.OperationalError,
         sqlalchemy_errors.TimeoutError,
     ):

@@ -10,7 +10,7 @@ from jorum_server.auth.sessions import RENEWAL_INTERVAL, authenticate_session
 from jorum_server.database import execute_statement
 from jorum_server.errors import RecordQuotaExceededError
 from jorum_server.sync.models import StoredRecord
-from jorum_server.sync.records import RecordRow
+from jorum_server.sync.rows import RecordRow
 
 # One statement, hence one transaction and one round trip.
 #  - `owner` is empty unless the session exists and was renewed recently. It locks the user's row

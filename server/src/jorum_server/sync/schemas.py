@@ -1,17 +1,19 @@
-from typing import Annotated
+from typing import Annotated, Any
 
-from pydantic import Field, ValidateAs
+from pydantic import Field, PlainValidator
 
 from jorum_server.limits import MAX_PUSH_RECORDS
 from jorum_server.schemas import ApiModel
-from jorum_server.sync.records import Record, RecordRow, Timestamp, build_record_row
+from jorum_server.sync.records import Record, Timestamp
+from jorum_server.sync.rows import parse_record_row
+
+
+# Validates to a RecordRow. Naming that type here would add it to the OpenAPI document.
+PushedRecord = Annotated[Any, PlainValidator(parse_record_row, json_schema_input_type=Record)]
 
 
 class PushRequest(ApiModel):
-    records: Annotated[
-        list[Annotated[RecordRow, ValidateAs(Record, build_record_row)]],
-        Field(max_length=MAX_PUSH_RECORDS),
-    ]
+    records: Annotated[list[PushedRecord], Field(max_length=MAX_PUSH_RECORDS)]
 
 
 class PushResponse(ApiModel):
