@@ -6,7 +6,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from email.message import EmailMessage
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -38,9 +38,15 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_smtp_server(port: int, on_mail: Callable[[SignInMail], None]) -> Iterator[None]:
+def run_smtp_server(
+    port: int, on_mail: Callable[[SignInMail], None], **options: Any
+) -> Iterator[None]:
     controller = Controller(
-        SignInMailHandler(on_mail), hostname="127.0.0.1", port=port, server_hostname="localhost"
+        SignInMailHandler(on_mail),
+        hostname="127.0.0.1",
+        port=port,
+        server_hostname="localhost",
+        **options,
     )
     controller.start()
     try:

@@ -64,6 +64,16 @@ def test_postgres_restarts_while_the_server_is_idle(postgres, create_client):
     assert client.get("/health").status_code == 200
 
 
+def test_postgres_stops_answering(postgres, create_client):
+    client = create_client(database_url=postgres.url, database_timeout_seconds=1)
+    client.get("/health").raise_for_status()
+
+    with postgres.suspend_processes():
+        assert client.get("/health").status_code == 503
+
+    assert client.get("/health").status_code == 200
+
+
 def test_server_starts_before_postgres(postgres, create_client):
     postgres.stop("fast")
     client = create_client(database_url=postgres.url)

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, ValidationError
+from pydantic import Field, NonNegativeInt, PositiveFloat, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -15,6 +15,8 @@ class DatabaseSettings(BaseSettings):
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
     # The purge job holds one connection for its lock while it works on another.
     database_pool_size: Annotated[int, Field(ge=2)] = 10
+    # Frees the connections to a host that has stopped answering. Migrations set it to None.
+    database_timeout_seconds: PositiveFloat | None = 30
 
 
 class Settings(DatabaseSettings):

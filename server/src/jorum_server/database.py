@@ -37,8 +37,12 @@ async def open_database_engine(settings: DatabaseSettings) -> AsyncIterator[Asyn
     """
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg parses the URL itself, so libpq options such as sslmode work.
-        connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            # asyncpg parses the URL itself, so libpq options such as sslmode work.
+            "dsn": settings.database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": settings.database_timeout_seconds,
+        },
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
         pool_size=settings.database_pool_size,

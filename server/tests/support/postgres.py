@@ -7,6 +7,8 @@ from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import psutil
+
 from dev.smtp import find_free_port
 
 # PostgreSQL refuses to run as root.
@@ -34,6 +36,20 @@ class PostgresInstance:
 
     def stop(self, mode, check=True):
         self.run_program("pg_ctl", "stop", "--mode", mode, check=check)
+
+    @contextmanager
+    def suspend_processes(self):
+        """Keep connections open but unanswered, as a network partition does."""
+        pid_file = Path(self._directory, "data", "postmaster.pid")
+        postmaster = psutil.Process(int(pid_file.read_text().split()[0]))
+        processes = [postmaster, *postmaster.children()]
+        for process in processes:
+            process.suspend()
+        try:
+            yield
+        finally:
+            for process in processes:
+                process.resume()
 
 
 @contextmanager

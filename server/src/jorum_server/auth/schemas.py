@@ -10,6 +10,9 @@ from jorum_server.schemas import ApiModel
 
 def normalize_email(email: str) -> str:
     address = validate_email(email.strip(), check_deliverability=False)
+    # Legal in an address, but mail parsers decode it as an RFC 2047 encoded word in a header.
+    if "=?" in address.local_part:
+        raise ValueError('The part before the @-sign cannot contain "=?"')
     # The ASCII form spells an international domain in Punycode, which every SMTP server accepts.
     return (address.ascii_email or address.normalized).lower()
 

@@ -17,6 +17,7 @@ def run_migrations(connection: Connection) -> None:
 
 async def connect_and_migrate() -> None:
     settings = context.config.attributes.get("settings") or load_settings(DatabaseSettings)
+    settings = settings.model_copy(update={"database_timeout_seconds": None})
     async with open_database_engine(settings) as engine, begin_transaction(engine) as connection:
         await connection.run_sync(run_migrations)
 

@@ -1,6 +1,7 @@
 """Reading and validating the multipart body of an upload."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 from fastapi import Request
@@ -15,6 +16,8 @@ from jorum_server.limits import KB, MAX_PHOTO_BYTES, MAX_PHOTO_SIDE_PIXELS
 
 # Allowance for the multipart boundaries and part headers.
 MULTIPART_OVERHEAD_BYTES = 4 * KB
+# One thread, because decoding a large progressive JPEG takes tens of megabytes.
+_DECODER_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 async def read_uploaded_jpeg(request: Request, available_bytes: int) -> bytes:
@@ -32,7 +35,7 @@ async def read_uploaded_jpeg(request: Request, available_bytes: int) -> bytes:
         content = await file.read()
     if len(content) > MAX_PHOTO_BYTES:
         raise PhotoTooLargeError
-    await asyncio.to_thread(_validate_jpeg, content)
+    await asyncio.get_running_loop().run_in_executor(_DECODER_EXECUTOR, _validate_jpeg, content)
     return content
 
 

@@ -7,7 +7,6 @@ from jorum_server.schemas import ApiModel
 from jorum_server.sync.records import Record, Timestamp
 from jorum_server.sync.rows import parse_record_row
 
-
 # Validates to a RecordRow. Naming that type here would add it to the OpenAPI document.
 PushedRecord = Annotated[Any, PlainValidator(parse_record_row, json_schema_input_type=Record)]
 
