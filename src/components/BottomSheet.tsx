@@ -153,7 +153,7 @@ const useStyles = createStylesHook((colors) =>
       paddingLeft: spacing.screenMargin,
       paddingRight: 8,
     },
-    body: { paddingHorizontal: spacing.screenMargin, paddingBottom: 8 },
+    body: { paddingHorizontal: spacing.screenMargin, paddingTop: 4, paddingBottom: 8 },
     footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 10 },
   }),
 );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import { MAX_CONTROL_FONT_SCALE } from '../theme/typography';
+import { useScreenLayout } from '../theme/useScreenLayout';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { RoundButton } from './RoundButton';
@@ -24,21 +25,24 @@ export function TabHeader({
   isFullWidth = false,
   children,
 }: TabHeaderProps): ReactElement {
+  const hasTitle = !useScreenLayout().isShort || !children;
   return (
     <View
       style={[isFullWidth ? layoutStyles.fullWidthContent : layoutStyles.content, styles.tabHeader]}
     >
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {title}
-        </AppText>
-        {summary !== undefined && (
-          <AppText variant="metadata" tone="neutral">
-            {summary}
+      {hasTitle && (
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {title}
           </AppText>
-        )}
-        {action}
-      </View>
+          {summary !== undefined && (
+            <AppText variant="metadata" tone="neutral">
+              {summary}
+            </AppText>
+          )}
+          {action}
+        </View>
+      )}
       {children}
     </View>
   );

@@ -11,12 +11,8 @@ import {
   getRecipeStrength,
   getRoundedAbvPercent,
 } from '../domain/strength';
-import {
-  formatLineQuantity,
-  formatShoppingRow,
-  formatVolume,
-  type QuantityText,
-} from '../i18n/formatQuantities';
+import { formatShoppingRow, formatVolume, type QuantityText } from '../i18n/formatQuantities';
+import { formatRecipeLine } from '../i18n/formatRecipes';
 import { joinDetails } from '../i18n/joinText';
 
 export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSystem): string {
@@ -59,18 +55,13 @@ export function formatMenuTotals(t: TFunction, items: readonly MenuItem[]): stri
   );
 }
 
-/** The scaled lines, each with its note and its optional mark folded into `detail`. */
 export function formatRecipeLines(
   t: TFunction,
   { recipe, servings }: MenuItem,
   unitSystem: UnitSystem,
 ): QuantityText[] {
-  return recipe.lines.map((line) => {
-    const text = formatLineQuantity(t, line, getScaleFactor(recipe, servings), unitSystem);
-    const note = line.note?.replace(/^./, (letter) => letter.toUpperCase());
-    const optionalMark = line.optional && t('documents.optional');
-    return { ...text, detail: joinDetails(optionalMark, note, text.detail) };
-  });
+  const scaleFactor = getScaleFactor(recipe, servings);
+  return recipe.lines.map((line) => formatRecipeLine(t, line, scaleFactor, unitSystem));
 }
 
 /** The sections that have rows, each row with its notes folded into `detail`. */

@@ -78,7 +78,7 @@ function renderTimelineGroup(t: TFunction, { leadTimeHours, steps }: TimelineGro
         <td>
           ${text}
           <p class="secondary">
-            ${joinDetails(isOptional && t('documents.optional'), recipeNames)}
+            ${joinDetails(isOptional && t('recipes.optional'), recipeNames)}
           </p>
         </td>
       </tr>

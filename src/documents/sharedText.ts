@@ -45,7 +45,7 @@ export function buildRecipeText(
     steps.map(({ text, isOptional }) => {
       const heading = joinDetails(
         formatLeadTime(t, leadTimeHours),
-        isOptional && t('documents.optional'),
+        isOptional && t('recipes.optional'),
       );
       return `• ${heading}: ${text}`;
     }),

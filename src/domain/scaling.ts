@@ -38,13 +38,20 @@ export function parseServings(servingsText: string): ServingsResult {
   return validateServings(parseTypedNumber(servingsText));
 }
 
-/** Rounds up, so that no guest goes without. A cup is one serving; "1.5" cups each is valid. */
-export function parseServingsForGuests(guestsText: string, cupsEachText: string): ServingsResult {
+/**
+ * The servings of each of `recipeCount` recipes that share the guests evenly. Rounds up, so that
+ * no guest goes without. A cup is one serving; "1.5" cups each is valid.
+ */
+export function parseServingsForGuests(
+  guestsText: string,
+  cupsEachText: string,
+  recipeCount = 1,
+): ServingsResult {
   const guestCount = parseTypedNumber(guestsText);
   const cupsEach = parseTypedNumber(cupsEachText);
   if (guestCount === null || cupsEach === null) return validateServings(null);
   if (!Number.isInteger(guestCount)) return { isValid: false, cause: 'notWhole' };
-  return validateServings(Math.ceil(guestCount * cupsEach - EPSILON));
+  return validateServings(Math.ceil((guestCount * cupsEach) / recipeCount - EPSILON));
 }
 
 /** `bowlSizeText` is in quarts or liters. Rounds down, so that the bowl never overflows. */

@@ -9,12 +9,13 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { createStylesHook, useAppTheme } from '../theme/appTheme';
 import { applyOpacity, getToneTint } from '../theme/colors';
-import { radii, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '../theme/metrics';
+import { getTabBarOffset, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '../theme/metrics';
 import { fontFamilies } from '../theme/typography';
 import type { TabParams } from './routes';
 
 const MAX_BAR_WIDTH = 520;
 const BAR_PADDING = 4;
+const BAR_RADIUS = 24;
 const MIN_REGULAR_TAB_WIDTH = 56;
 const INDICATOR_SPRING = { damping: 22, stiffness: 260, mass: 0.9 };
 
@@ -40,7 +41,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   }));
 
   return (
-    <View style={[styles.bar, { width: barWidth, bottom: insets.bottom + TAB_BAR_MARGIN }]}>
+    <View style={[styles.bar, { width: barWidth, bottom: getTabBarOffset(insets.bottom) }]}>
       <BlurView intensity={60} tint={scheme} style={styles.blur}>
         <View style={styles.barFill} />
       </BlurView>
@@ -93,13 +94,13 @@ const useStyles = createStylesHook((colors) =>
       position: 'absolute',
       alignSelf: 'center',
       height: TAB_BAR_HEIGHT,
-      borderRadius: radii.pill,
+      borderRadius: BAR_RADIUS,
       boxShadow: '0 6px 20px rgba(8, 4, 18, 0.2)',
     },
-    blur: { ...StyleSheet.absoluteFill, overflow: 'hidden', borderRadius: TAB_BAR_HEIGHT / 2 },
+    blur: { ...StyleSheet.absoluteFill, overflow: 'hidden', borderRadius: BAR_RADIUS },
     barFill: {
       flex: 1,
-      borderRadius: radii.pill,
+      borderRadius: BAR_RADIUS,
       borderWidth: 1,
       borderColor: colors.borderStrong,
       // Without a blur target, BlurView only tints on Android, so the fill is nearly opaque there.
@@ -110,7 +111,7 @@ const useStyles = createStylesHook((colors) =>
       top: BAR_PADDING,
       bottom: BAR_PADDING,
       left: BAR_PADDING,
-      borderRadius: radii.pill,
+      borderRadius: BAR_RADIUS - BAR_PADDING,
       borderWidth: 1,
       borderColor: applyOpacity(colors.success, 0.45),
       backgroundColor: getToneTint(colors, 'success'),

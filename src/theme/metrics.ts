@@ -15,3 +15,8 @@ export const TAB_BAR_MARGIN = 10;
 export const MAX_CONTENT_WIDTH = 720;
 
 export const PRESSED_OPACITY = 0.65;
+
+/** The distance from the screen's bottom edge to the floating tab bar. */
+export function getTabBarOffset(bottomInset: number): number {
+  return Math.max(bottomInset, TAB_BAR_MARGIN);
+}

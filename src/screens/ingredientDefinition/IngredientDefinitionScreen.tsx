@@ -13,7 +13,6 @@ import { ScreenTitle, StackHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { getImpliedIngredientIds, getRecipesServedByIngredient } from '../../domain/inventory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { joinNames } from '../../i18n/joinText';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 import { AllergenTags } from '../shared/AllergenTags';
@@ -75,7 +74,7 @@ function Definition({ ingredient }: { ingredient: Ingredient }): ReactElement {
         <AppText selectable>{ingredient.definition}</AppText>
         {ingredient.aliases.length > 0 && (
           <AppText variant="caption" tone="neutral">
-            {t('inventory.definition.aliases', { names: joinNames(t, ingredient.aliases) })}
+            {t('inventory.definition.aliases', { names: ingredient.aliases.join(', ') })}
           </AppText>
         )}
         {!ingredient.isAlwaysAvailable && (

@@ -20,6 +20,7 @@ import { spacing } from '../../theme/metrics';
 import { ListEditDialog, type ListEditStep } from '../shared/ListEditDialog';
 import { MissingListScreen } from '../shared/MissingListScreen';
 import { AddRecipesSheet } from './AddRecipesSheet';
+import { GuestPlanSheet } from './GuestPlanSheet';
 import { MenuItemCard } from './MenuItemCard';
 import { ShareListButton } from './ShareListButton';
 import { Timeline } from './Timeline';
@@ -36,7 +37,7 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
   const navigation = useAppNavigation();
   const { editList } = useActions();
   const [editStep, setEditStep] = useState<ListEditStep | null>(null);
-  const [isAddingRecipes, setIsAddingRecipes] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'recipes' | 'guests' | null>(null);
   const items = useMemo(() => getMenuItems(list), [list]);
   const hasItems = items.length > 0;
   // Only vertical movement starts a drag, which leaves the swipe back to the navigator.
@@ -88,19 +89,30 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
             title={t('lists.detail.emptyTitle')}
             message={t('lists.detail.emptyMessage')}
             actionLabel={t('lists.detail.addRecipes')}
-            onAction={() => setIsAddingRecipes(true)}
+            onAction={() => setOpenSheet('recipes')}
           />
         }
         ListFooterComponent={
           hasItems ? (
             <View>
-              <AppButton
-                isSmall
-                variant="outlined"
-                icon="add"
-                label={t('lists.detail.addRecipes')}
-                onPress={() => setIsAddingRecipes(true)}
-              />
+              <View style={layoutStyles.wrappingRow}>
+                <AppButton
+                  isSmall
+                  variant="outlined"
+                  icon="add"
+                  label={t('lists.detail.addRecipes')}
+                  onPress={() => setOpenSheet('recipes')}
+                  style={layoutStyles.grow}
+                />
+                <AppButton
+                  isSmall
+                  variant="outlined"
+                  icon="people-outline"
+                  label={t('lists.guestPlan.open')}
+                  onPress={() => setOpenSheet('guests')}
+                  style={layoutStyles.grow}
+                />
+              </View>
               <Timeline items={items} />
             </View>
           ) : null
@@ -117,8 +129,11 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
           />
         </ScreenFooter>
       )}
-      {isAddingRecipes && (
-        <AddRecipesSheet list={list} onDismiss={() => setIsAddingRecipes(false)} />
+      {openSheet === 'guests' && (
+        <GuestPlanSheet listId={list.id} items={items} onDismiss={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'recipes' && (
+        <AddRecipesSheet list={list} onDismiss={() => setOpenSheet(null)} />
       )}
       {editStep && (
         <ListEditDialog

@@ -10,9 +10,7 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { getIngredientAvailability, isIngredientAvailable } from '../../domain/inventory';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppState } from '../../hooks/useAppStore';
-import { formatLineQuantity } from '../../i18n/formatQuantities';
-import { formatCoveredBy } from '../../i18n/formatRecipes';
-import { joinDetails } from '../../i18n/joinText';
+import { formatCoveredBy, formatRecipeLine } from '../../i18n/formatRecipes';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const MARKS_BY_STATUS = {
@@ -42,11 +40,10 @@ export function IngredientLine({ line, scaleFactor }: IngredientLineProps): Reac
     }),
   );
 
-  const { name, amount, detail } = formatLineQuantity(t, line, scaleFactor, units);
-  const notes = [
-    joinDetails(line.optional && t('recipes.optional'), line.note, detail),
-    coveredByIds.length > 0 ? formatCoveredBy(t, coveredByIds) : '',
-  ].filter(Boolean);
+  const { name, amount, detail } = formatRecipeLine(t, line, scaleFactor, units);
+  const notes = [detail, coveredByIds.length > 0 ? formatCoveredBy(t, coveredByIds) : ''].filter(
+    Boolean,
+  );
   const absentStatus = line.optional ? 'notInStock' : 'missing';
   const status = isAvailable ? 'have' : absentStatus;
   const statusLabel = t(`recipes.detail.lineStatus.${status}`);

@@ -21,7 +21,7 @@ import { RecipeJournalSection } from './RecipeJournalSection';
 import { RecipeOverview } from './RecipeOverview';
 import { SourceSection } from './SourceSection';
 
-const HERO_ASPECT_RATIO = 4 / 3;
+const HERO_ASPECT_RATIO = 1.28;
 const MAX_HERO_HEIGHT = 380;
 const HEADER_HEIGHT = 60;
 
@@ -113,7 +113,7 @@ const useStyles = createStylesHook((colors) =>
       pointerEvents: 'auto',
     },
     hero: { borderBottomLeftRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
-    insetHero: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.sheet },
+    insetHero: { width: '100%', aspectRatio: 16 / 10, borderRadius: radii.sheet },
     scrollContent: { paddingBottom: spacing.screenMargin },
     columns: { flex: 1, flexDirection: 'row' },
     overviewColumn: { width: '43%' },

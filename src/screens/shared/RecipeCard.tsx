@@ -20,6 +20,7 @@ import {
 } from '../../i18n/formatRecipes';
 import { joinDetails } from '../../i18n/joinText';
 import { radii } from '../../theme/metrics';
+import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const STATUSES = [
   { name: 'makeable', icon: 'checkmark-circle', tone: 'success' },
@@ -45,6 +46,7 @@ export const RecipeCard = memo(function RecipeCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cardStyles = useCardStyles();
+  const { isCompact } = useScreenLayout();
   // Selects only what is displayed, so that a change to another recipe does not render this card.
   const status = useAppState(
     useShallow((state) => {
@@ -58,7 +60,7 @@ export const RecipeCard = memo(function RecipeCard({
     }),
   );
   const activeStatuses = STATUSES.filter(({ name }) => status[name]);
-  const summary = formatRecipeSummary(t, recipe);
+  const summary = formatRecipeSummary(t, recipe, isCompact);
   const detailText = status.missingNames
     ? t('recipes.needs', { names: status.missingNames })
     : joinDetails(

@@ -76,7 +76,7 @@ function RecipeChoices({ recipes, selectedIds, onToggle }: RecipeChoicesProps): 
               <View style={layoutStyles.fill}>
                 <AppText variant="subheading">{recipe.name}</AppText>
                 <AppText variant="metadata" tone="neutral">
-                  {formatRecipeSummary(t, recipe)}
+                  {formatRecipeSummary(t, recipe, true)}
                 </AppText>
               </View>
             </View>

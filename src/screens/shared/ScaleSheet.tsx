@@ -3,13 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Recipe } from '../../catalog/types';
 import { AppButton } from '../../components/AppButton';
-import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
-import { layoutStyles } from '../../components/layoutStyles';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TextField } from '../../components/TextField';
 import type { UnitSystem } from '../../domain/measures';
-import { MAX_SERVINGS } from '../../domain/recordSchema';
 import {
   getScaledVolumeMl,
   parseServings,
@@ -19,6 +15,7 @@ import {
 } from '../../domain/scaling';
 import { useAppState } from '../../hooks/useAppStore';
 import { formatVolume } from '../../i18n/formatQuantities';
+import { DEFAULT_SCALE_TEXTS, ScaleFields, type ScaleTexts } from './ScaleFields';
 
 const FIELDS_BY_MODE = {
   servings: ['servings'],
@@ -27,10 +24,6 @@ const FIELDS_BY_MODE = {
 } as const;
 const SCALE_MODES = ['servings', 'guests', 'bowl'] as const;
 type ScaleMode = (typeof SCALE_MODES)[number];
-type ScaleField = (typeof FIELDS_BY_MODE)[ScaleMode][number];
-type ScaleTexts = Record<ScaleField, string>;
-
-const DEFAULT_CUPS_EACH = 2;
 
 interface ScaleSheetProps {
   recipe: Recipe;
@@ -64,15 +57,13 @@ export function ScaleSheet({
   const { t } = useTranslation();
   const units = useAppState((state) => state.settings.units);
   const [mode, setMode] = useState<ScaleMode>('servings');
-  const [texts, setTexts] = useState<ScaleTexts>({
-    servings: String(servings),
-    guests: '',
-    cupsEach: String(DEFAULT_CUPS_EACH),
-    bowlSize: '',
-  });
-  const fields = FIELDS_BY_MODE[mode];
+  const [texts, setTexts] = useState({ ...DEFAULT_SCALE_TEXTS, servings: String(servings) });
   const result = parseScale(mode, texts, recipe, units);
-  const isIncomplete = fields.some((field) => texts[field].trim() === '');
+  const formatBatchVolume = (count: number): string =>
+    formatVolume(t, getScaledVolumeMl(recipe, count), units);
+  const yieldText = result.isValid
+    ? t('recipes.scale.makes', { volume: formatBatchVolume(result.servings) })
+    : '';
 
   function applyServings(newServings: number): void {
     onApply(newServings);
@@ -115,36 +106,13 @@ export function ScaleSheet({
           selectedValue={mode}
           onSelect={setMode}
         />
-        <View style={layoutStyles.topAlignedRow}>
-          {fields.map((field) => (
-            <View key={field} style={layoutStyles.fill}>
-              <TextField
-                label={t(`recipes.scale.fields.${field}`, {
-                  unit: t(`recipes.scale.bowlUnits.${units}`),
-                })}
-                defaultValue={texts[field]}
-                inputMode={field === 'servings' || field === 'guests' ? 'numeric' : 'decimal'}
-                selectTextOnFocus
-                onChangeText={(text) => setTexts((current) => ({ ...current, [field]: text }))}
-              />
-            </View>
-          ))}
-        </View>
-        {!result.isValid && !isIncomplete ? (
-          <AppText role="alert" aria-live="polite" tone="danger">
-            {t(`recipes.scale.errors.${result.cause}`, { max: MAX_SERVINGS })}
-          </AppText>
-        ) : (
-          <AppText tone="neutral">
-            {result.isValid &&
-              t('recipes.scale.makes', {
-                volume: formatVolume(t, getScaledVolumeMl(recipe, result.servings), units),
-              })}
-            {t(`recipes.scale.hints.${mode}`, {
-              volume: formatVolume(t, getScaledVolumeMl(recipe, 1), units),
-            })}
-          </AppText>
-        )}
+        <ScaleFields
+          fields={FIELDS_BY_MODE[mode]}
+          texts={texts}
+          onChangeTexts={setTexts}
+          result={result}
+          hint={yieldText + t(`recipes.scale.hints.${mode}`, { volume: formatBatchVolume(1) })}
+        />
       </View>
     </BottomSheet>
   );

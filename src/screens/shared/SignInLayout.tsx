@@ -16,14 +16,14 @@ interface SignInLayoutProps {
 
 /** A small screen omits the icon, so that the field and its button stay above the keyboard. */
 export function SignInLayout({ icon, title, message, children }: SignInLayoutProps): ReactElement {
-  const { isCompact } = useScreenLayout();
+  const { isCompact, isShort } = useScreenLayout();
   return (
     <Screen>
       <StackHeader />
       <ScreenScrollView>
         <View style={styles.column}>
           <View style={styles.introduction}>
-            {!isCompact && <IconBadge icon={icon} tone="success" size={60} />}
+            {!isCompact && !isShort && <IconBadge icon={icon} tone="success" size={60} />}
             <AppText role="heading" variant="title" isCentered>
               {title}
             </AppText>
