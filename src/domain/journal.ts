@@ -19,6 +19,9 @@ export interface JournalFilter {
   query: string;
 }
 
+/** With more new items than this, as on start, sorting everything beats inserting each. */
+const MAX_INSERTION_COUNT = 500;
+
 export const DEFAULT_JOURNAL_FILTER: JournalFilter = { recipeId: null, kind: null, query: '' };
 
 export interface RecipeJournal {
@@ -83,9 +86,17 @@ export function updateJournalItems(
   const staleIds = new Set([...changedEntries, ...removedEntries].map(({ id }) => id));
   const keptItems = items.filter((item) => !staleIds.has(item.entry.id));
   const addedItems = buildJournalItems(changedEntries);
-  if (addedItems.length > keptItems.length) return keptItems.concat(addedItems).sort(compareItems);
-  for (const item of addedItems) keptItems.splice(findInsertionIndex(keptItems, item), 0, item);
-  return keptItems;
+  if (addedItems.length > MAX_INSERTION_COUNT)
+    return keptItems.concat(addedItems).sort(compareItems);
+
+  const segments: JournalItem[][] = [];
+  let startIndex = 0;
+  for (const item of addedItems.sort(compareItems)) {
+    const endIndex = findInsertionIndex(keptItems, item);
+    segments.push(keptItems.slice(startIndex, endIndex), [item]);
+    startIndex = endIndex;
+  }
+  return ([] as JournalItem[]).concat(...segments, keptItems.slice(startIndex));
 }
 
 export function filterJournalItems(

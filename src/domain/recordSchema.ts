@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
-
+// Metro does not tree-shake, and the package's other entry points add 0.6 MB of bytecode.
+import { z } from 'zod/v3';
 import { JOURNAL_KINDS, type UserRecord } from './records';
 import { countCodePoints, isStorableText } from './text';
 
@@ -10,57 +10,71 @@ export const MAX_JOURNAL_TEXT_LENGTH = 2000;
 export const MAX_RECIPES_PER_LIST = 1000;
 export const MAX_SERVINGS = 500;
 
-function buildTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(
-    z.refine((text) => countCodePoints(text) <= maxLength, `Exceeds ${maxLength} code points`),
-    z.refine(isStorableText, 'Contains NUL or a lone surrogate'),
-  );
+function buildTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
+  return z
+    .string()
+    .min(minLength)
+    .refine((text) => countCodePoints(text) <= maxLength, `Exceeds ${maxLength} code points`)
+    .refine(isStorableText, 'Contains NUL or a lone surrogate');
 }
 
-const catalogIdSchema = buildTextSchema(MAX_ID_LENGTH).check(z.minLength(1));
-const uuidSchema = z.string().check(z.regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/));
-const servingsSchema = z.int().check(z.minimum(1), z.maximum(MAX_SERVINGS));
-export const timestampSchema = z.iso.datetime({ offset: true });
+const catalogIdSchema = buildTextSchema(1, MAX_ID_LENGTH);
+const uuidSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+const servingsSchema = z.number().int().min(1).max(MAX_SERVINGS);
+
+/** Like the server, requires seconds, and a colon in the offset. */
+export const timestampSchema = z
+  .string()
+  .datetime({ offset: true })
+  .regex(/T\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:[0-5]\d)$/);
 
 /** A record of any known type. Unknown fields pass through, since sibling apps own them. */
-export const userRecordSchema: z.ZodMiniType<UserRecord> = z.discriminatedUnion('type', [
-  z.looseObject({
-    type: z.literal('inventoryItem'),
-    ingredientId: catalogIdSchema,
-    owned: z.boolean(),
-    updatedAt: timestampSchema,
-    deleted: z.boolean(),
-  }),
-  z.looseObject({
-    type: z.literal('recipeMark'),
-    recipeId: catalogIdSchema,
-    flagged: z.boolean(),
-    favorite: z.boolean(),
-    updatedAt: timestampSchema,
-  }),
-  z.looseObject({
-    type: z.literal('recipeList'),
-    id: uuidSchema,
-    name: buildTextSchema(MAX_LIST_NAME_LENGTH).check(z.minLength(1)),
-    recipeIds: z.array(catalogIdSchema).check(z.maxLength(MAX_RECIPES_PER_LIST)),
-    servingsByRecipeId: z.nullish(z.record(catalogIdSchema, servingsSchema)),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-    deleted: z.boolean(),
-  }),
-  z.looseObject({
-    type: z.literal('journalEntry'),
-    id: uuidSchema,
-    recipeId: catalogIdSchema,
-    kind: z.enum(JOURNAL_KINDS),
-    text: z.nullish(buildTextSchema(MAX_JOURNAL_TEXT_LENGTH)),
-    occurredAt: z.nullish(timestampSchema),
-    servings: z.nullish(servingsSchema),
-    photoId: z.nullish(uuidSchema),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-    deleted: z.boolean(),
-  }),
+export const userRecordSchema: z.ZodType<UserRecord> = z.discriminatedUnion('type', [
+  z
+    .object({
+      type: z.literal('inventoryItem'),
+      ingredientId: catalogIdSchema,
+      owned: z.boolean(),
+      updatedAt: timestampSchema,
+      deleted: z.boolean(),
+    })
+    .passthrough(),
+  z
+    .object({
+      type: z.literal('recipeMark'),
+      recipeId: catalogIdSchema,
+      flagged: z.boolean(),
+      favorite: z.boolean(),
+      updatedAt: timestampSchema,
+    })
+    .passthrough(),
+  z
+    .object({
+      type: z.literal('recipeList'),
+      id: uuidSchema,
+      name: buildTextSchema(1, MAX_LIST_NAME_LENGTH),
+      recipeIds: z.array(catalogIdSchema).max(MAX_RECIPES_PER_LIST),
+      servingsByRecipeId: z.record(catalogIdSchema, servingsSchema).nullish(),
+      createdAt: timestampSchema,
+      updatedAt: timestampSchema,
+      deleted: z.boolean(),
+    })
+    .passthrough(),
+  z
+    .object({
+      type: z.literal('journalEntry'),
+      id: uuidSchema,
+      recipeId: catalogIdSchema,
+      kind: z.enum(JOURNAL_KINDS),
+      text: buildTextSchema(0, MAX_JOURNAL_TEXT_LENGTH).nullish(),
+      occurredAt: timestampSchema.nullish(),
+      servings: servingsSchema.nullish(),
+      photoId: uuidSchema.nullish(),
+      createdAt: timestampSchema,
+      updatedAt: timestampSchema,
+      deleted: z.boolean(),
+    })
+    .passthrough(),
 ]);
 
 export function isUserRecord(value: unknown): value is UserRecord {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getRecordId, type UserRecord } from '../domain/records';
 import { hasRecordShape } from './recordShape';

@@ -1,5 +1,5 @@
 import createClient from 'openapi-fetch';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { UserRecord } from '../domain/records';
 import { timestampSchema } from '../domain/recordSchema';
@@ -27,7 +27,7 @@ const pushResponseSchema = z.object({
   records: z.array(z.unknown()),
   serverTime: timestampSchema,
 });
-const pullResponseSchema = z.extend(pushResponseSchema, {
+const pullResponseSchema = pushResponseSchema.extend({
   nextPageToken: z.nullable(z.string()),
   nextSince: z.string(),
 });
@@ -62,7 +62,7 @@ function assertStatus(result: HttpResult, status: number, mapIssues = mapToLimit
 
 function parseBody<Body>(
   result: HttpResult,
-  schema: z.ZodMiniType<Body>,
+  schema: z.ZodType<Body>,
   mapIssues: ValidationMapper,
 ): Body {
   assertStatus(result, 200, mapIssues);
