@@ -23,8 +23,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // AsyncStorage keeps its files out of device backups unless this is false.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // AsyncStorage keeps its files out of device backups unless this is false.
+      RCTAsyncStorageExcludeFromBackup: false,
+      // iPhones only, where landscape leaves no room for a form above the keyboard. iPads rotate.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -39,7 +43,9 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-localization',
-    'expo-secure-store',
+    // The plugin's backup rules would leave out the records and photos. A token that Android
+    // restores cannot be decrypted, and reads as absent.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-image-picker',
       {

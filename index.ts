@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { App } from './App';
 import { DeviceDatePicker } from './src/components/DeviceDatePicker';
 import { parseApiUrl } from './src/config/apiUrl';
@@ -32,6 +32,8 @@ const services: AppServices = {
   sharing: deviceSharing,
   documentAssetLoader: deviceDocumentAssetLoader,
   generateUuid: randomUUID,
+  applyNativeTheme: (theme) =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   openSystemSettings: () => Linking.openSettings(),
   regionCode: getLocales()[0].regionCode,
   appVersion: nativeApplicationVersion ?? '',

@@ -42,6 +42,9 @@ const services: AppServices = {
   sharing: browserSharing,
   documentAssetLoader: browserDocumentAssetLoader,
   generateUuid: randomUUID,
+  applyNativeTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
   openSystemSettings: async () => window.alert('A phone opens its settings here.'),
   regionCode: getLocales()[0].regionCode,
   appVersion: version,

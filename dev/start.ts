@@ -38,7 +38,7 @@ function startExpo(): ChildProcess {
   return spawn(process.execPath, [expoCli, 'start', '--port', metroPort], {
     stdio: 'inherit',
     env: {
-      // Nothing in development needs Expo's hosted services, so it also starts without a network.
+      // Starts without a network or an Expo account. The caller's environment overrides these.
       EXPO_OFFLINE: '1',
       EXPO_PUBLIC_API_URL: `http://${findLanAddress()}:${apiPort}`,
       EXPO_PUBLIC_FOLDER: 'dev/public',
@@ -50,6 +50,7 @@ function startExpo(): ChildProcess {
 const server = startServer();
 const expo = startExpo();
 console.log(`Browser preview: http://localhost:${metroPort}/preview.html`);
+console.log('Expo Go on an iPhone or iPad: `npx expo login`, then `EXPO_OFFLINE=0 npm run dev`.');
 console.log('Demo account: demo@example.com. Sign-in codes are printed here.\n');
 
 // Expo reads Ctrl-C as a key and exits by itself; the server follows it in every case.

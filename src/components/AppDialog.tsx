@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { createStylesHook } from '../theme/appTheme';
 import { radii } from '../theme/metrics';
@@ -8,6 +8,9 @@ import { AppButton, type ButtonVariant } from './AppButton';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { Overlay } from './Overlay';
+
+const MAX_DIALOG_WIDTH = 380;
+const WINDOW_WIDTH_FRACTION = 0.88;
 
 export interface DialogAction {
   label: string;
@@ -39,6 +42,9 @@ export function AppDialog({
 }: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper gives `maxWidth` to an inner view, so the limit is computed here.
+  const width = Math.min(MAX_DIALOG_WIDTH, WINDOW_WIDTH_FRACTION * useWindowDimensions().width);
+  const hasFields = children !== undefined;
   const isBusy = actions.some((action) => action.isBusy);
   const cancelAction: DialogAction = {
     label: dismissLabel ?? t('common.cancel'),
@@ -49,14 +55,18 @@ export function AppDialog({
   const hasStackedButtons = actions.length > 1;
   const buttons = hasStackedButtons ? [...actions, cancelAction] : [cancelAction, ...actions];
 
+  useEffect(() => {
+    if (!hasFields) Keyboard.dismiss();
+  }, [hasFields]);
+
   return (
     <Overlay label={title}>
       <Dialog
         visible
-        dismissable={children === undefined && !isBusy}
+        dismissable={!hasFields && !isBusy}
         dismissableBackButton={!isBusy}
         onDismiss={onDismiss}
-        style={styles.dialog}
+        style={[styles.dialog, { width }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView}>
           <View style={styles.body}>
@@ -80,9 +90,8 @@ export function AppDialog({
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     dialog: {
-      width: '88%',
-      maxWidth: 380,
-      maxHeight: '92%',
+      maxHeight: '100%',
+      marginVertical: 16,
       alignSelf: 'center',
       borderRadius: radii.sheet,
       borderWidth: 1,

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal } from 'react-native-paper';
 import Animated, {
@@ -18,6 +18,7 @@ import { layoutStyles } from './layoutStyles';
 import { Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 
+const MAX_SHEET_WIDTH = 560;
 const ENTRY_OFFSET = 320;
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
@@ -38,6 +39,8 @@ interface BottomSheetProps {
 export function BottomSheet(props: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On iOS, Paper gives `maxWidth` to an inner view, and stretches that view only for `height`.
+  const width = Math.min(MAX_SHEET_WIDTH, useWindowDimensions().width);
 
   // The keyboard of a search field behind the sheet would cover the sheet's lower half.
   useEffect(() => Keyboard.dismiss(), []);
@@ -49,7 +52,11 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
         onDismiss={props.onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         style={styles.modal}
-        contentContainerStyle={[styles.modalContent, props.isFullHeight && layoutStyles.fill]}
+        contentContainerStyle={[
+          styles.modalContent,
+          { width },
+          props.isFullHeight && styles.fullHeight,
+        ]}
       >
         <SheetPanel {...props} />
       </Modal>
@@ -124,12 +131,11 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     modal: { marginBottom: 0, paddingTop: 24, justifyContent: 'flex-end' },
     modalContent: {
-      width: '100%',
-      maxWidth: 560,
       maxHeight: '100%',
       alignSelf: 'center',
       borderRadius: radii.sheet,
     },
+    fullHeight: { height: '100%' },
     panel: {
       flexShrink: 1,
       borderTopLeftRadius: radii.sheet,

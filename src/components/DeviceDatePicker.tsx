@@ -8,28 +8,28 @@ import { BottomSheet } from './BottomSheet';
 import type { DatePickerProps } from './datePicker';
 
 /** Android's picker is a system dialog; iOS's is a view, so it gets a sheet. */
-export function DeviceDatePicker({
-  value,
-  maximumDate,
-  onSelect,
-  onDismiss,
-}: DatePickerProps): ReactElement {
+export function DeviceDatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <DateDialog {...props} /> : <DateSheet {...props} />;
+}
+
+function DateDialog({ value, maximumDate, onSelect, onDismiss }: DatePickerProps): ReactElement {
+  // New callbacks would reset the open dialog to `value`, so the first element is kept.
+  const [dialog] = useState(() => (
+    <DateTimePicker
+      mode="date"
+      value={value}
+      maximumDate={maximumDate}
+      onValueChange={(_event, date) => onSelect(date)}
+      onDismiss={onDismiss}
+    />
+  ));
+  return dialog;
+}
+
+function DateSheet({ value, maximumDate, onSelect, onDismiss }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useAppTheme();
   const [pendingDate, setPendingDate] = useState(value);
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="date"
-        value={value}
-        maximumDate={maximumDate}
-        onValueChange={(_event, date) => onSelect(date)}
-        onDismiss={onDismiss}
-      />
-    );
-  }
-
   return (
     <BottomSheet
       title={t('common.pickDate')}

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { layoutStyles } from './layoutStyles';
 
 const FADE_DURATION_MS = 160;
@@ -43,7 +43,6 @@ export function Overlay({ label, children }: { label: string; children: ReactNod
         role="dialog"
         aria-label={label}
         entering={FadeIn.duration(FADE_DURATION_MS)}
-        exiting={FadeOut.duration(FADE_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
         <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>

@@ -1,8 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/appTheme';
-import { spacing } from '../theme/metrics';
 import { layoutStyles } from './layoutStyles';
 
 interface ScreenProps {
@@ -33,32 +32,6 @@ export const keyboardScrollProps = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
 } as const;
-
-interface ScreenScrollViewProps {
-  children: ReactNode;
-  /** Defaults to the bottom safe area. */
-  bottomClearance?: number;
-  ref?: Ref<ScrollView>;
-}
-
-export function ScreenScrollView({
-  children,
-  bottomClearance,
-  ref,
-}: ScreenScrollViewProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const paddingBottom = (bottomClearance ?? insets.bottom) + spacing.screenMargin;
-  return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layoutStyles.content, layoutStyles.grow, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
 
 /** The bar at the bottom of a screen that holds its main action. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {

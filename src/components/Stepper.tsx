@@ -39,7 +39,7 @@ export function Stepper({
   }
 
   const valueLabel = (
-    <AppText variant="subheading" isCentered aria-live="polite" style={styles.valueText}>
+    <AppText variant="subheading" isCentered style={styles.valueText}>
       {valueText}
     </AppText>
   );
@@ -53,12 +53,19 @@ export function Stepper({
         onPress={() => changeValueBy(-step)}
       />
       {onPressValue ? (
-        <AppPressable aria-label={valueText} onPress={onPressValue} style={styles.value}>
+        <AppPressable
+          aria-label={valueText}
+          aria-live="polite"
+          onPress={onPressValue}
+          style={styles.value}
+        >
           {valueLabel}
           <Icon name="chevron-down" size={14} tone="success" />
         </AppPressable>
       ) : (
-        <View style={styles.value}>{valueLabel}</View>
+        <View aria-live="polite" style={styles.value}>
+          {valueLabel}
+        </View>
       )}
       <RoundButton
         icon="add"

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, useAppTheme } from '../theme/appTheme';
 import { radii } from '../theme/metrics';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 
 /** A `TextInput` in the theme's colors, without a frame. */
 export function ThemedTextInput({ style, ...inputProps }: TextInputProps): ReactElement {
@@ -52,11 +53,7 @@ export function TextField({
           style,
         ]}
       />
-      {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" tone="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} />}
       {errorMessage === undefined && hint !== undefined && (
         <AppText variant="metadata" tone="neutral">
           {hint}
@@ -69,7 +66,8 @@ export function TextField({
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     field: { gap: 6 },
-    input: { fontSize: 16, color: colors.text },
+    // iOS recycles native fields, and a placeholder keeps the previous letter spacing unless it is set.
+    input: { fontSize: 16, letterSpacing: 0, color: colors.text },
     frame: {
       minHeight: 50,
       paddingHorizontal: 14,

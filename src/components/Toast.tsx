@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { createStylesHook } from '../theme/appTheme';
@@ -37,24 +37,30 @@ export function Toast({ message, tone, action, onDismiss }: ToastProps): ReactEl
   }, [message]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
-      <View style={[layoutStyles.fill, styles.passThrough]}>
-        <Snackbar
-          visible
-          action={action}
-          duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-          onDismiss={onDismiss}
-          wrapperStyle={[styles.wrapper, { paddingBottom: tabBarClearance }]}
-          style={styles.snackbar}
-        >
-          <View role="alert" style={layoutStyles.row}>
-            <Icon name={ICONS_BY_TONE[tone]} tone={tone} />
-            <AppText variant="control" style={layoutStyles.fill}>
-              {message}
-            </AppText>
-          </View>
-        </Snackbar>
+    <Snackbar
+      visible
+      action={action}
+      duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      onDismiss={onDismiss}
+      wrapperStyle={[styles.wrapper, { paddingBottom: tabBarClearance }]}
+      style={styles.snackbar}
+    >
+      <View role="alert" style={layoutStyles.row}>
+        <Icon name={ICONS_BY_TONE[tone]} tone={tone} />
+        <AppText variant="control" style={layoutStyles.fill}>
+          {message}
+        </AppText>
       </View>
+    </Snackbar>
+  );
+}
+
+/** Stays mounted, because KeyboardAvoidingView ignores a keyboard that opened before it mounted. */
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      <View style={[layoutStyles.fill, styles.passThrough]}>{children}</View>
     </KeyboardAvoidingView>
   );
 }

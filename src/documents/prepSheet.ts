@@ -77,9 +77,7 @@ function renderTimelineGroup(t: TFunction, { leadTimeHours, steps }: TimelineGro
         ${CHECKBOX_CELL}
         <td>
           ${text}
-          <p class="secondary">
-            ${joinDetails(isOptional && t('recipes.optional'), recipeNames)}
-          </p>
+          <p class="secondary">${joinDetails(isOptional && t('recipes.optional'), recipeNames)}</p>
         </td>
       </tr>
     </table>`;

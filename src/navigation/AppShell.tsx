@@ -7,8 +7,8 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '../components/Overlay';
-import { Toast } from '../components/Toast';
-import { useActions, useAppState } from '../hooks/useAppStore';
+import { Toast, ToastHost } from '../components/Toast';
+import { useActions, useAppState, useAppStore } from '../hooks/useAppStore';
 import { FailureScreen } from '../screens/failure/FailureScreen';
 import { AppThemeContext, themesByScheme } from '../theme/appTheme';
 import { fontAssets } from '../theme/fontAssets';
@@ -17,7 +17,7 @@ import { RootNavigator } from './RootNavigator';
 
 /** Keeps the splash screen up until fonts and stored data are read, then shows the themed app. */
 export function AppShell(): ReactElement | null {
-  const { startApp } = useActions();
+  const { actions, services } = useAppStore();
   const loadStatus = useAppState((state) => state.loadStatus);
   const themePreference = useAppState((state) => state.settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -30,6 +30,7 @@ export function AppShell(): ReactElement | null {
   const [hasFonts, fontError] = useFonts(fontAssets);
   const isLoading = loadStatus === 'loading' || (!hasFonts && !fontError);
 
+  useEffect(() => services.applyNativeTheme(themePreference), [services, themePreference]);
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
@@ -47,12 +48,14 @@ export function AppShell(): ReactElement | null {
         >
           <OverlayHost>
             {loadStatus === 'failed' ? (
-              <FailureScreen cause="storage" onRetry={startApp} />
+              <FailureScreen cause="storage" onRetry={actions.startApp} />
             ) : (
               <RootNavigator />
             )}
           </OverlayHost>
-          <CurrentToast />
+          <ToastHost>
+            <CurrentToast />
+          </ToastHost>
         </ErrorBoundary>
       </PaperProvider>
     </AppThemeContext>

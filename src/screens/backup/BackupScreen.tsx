@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
+import { ErrorText } from '../../components/ErrorText';
 import { layoutStyles } from '../../components/layoutStyles';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { ScreenTitle, StackHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import {
   BACKUP_MIME_TYPE,
   MAX_BACKUP_MEGABYTES,
@@ -105,9 +107,7 @@ function ImportCard(): ReactElement {
       message={t('settings.backup.importMessage')}
     >
       {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" tone="danger">
-          {errorMessage} {t('settings.backup.nothingChanged')}
-        </AppText>
+        <ErrorText message={`${errorMessage} ${t('settings.backup.nothingChanged')}`} />
       )}
       <AppButton
         isSmall

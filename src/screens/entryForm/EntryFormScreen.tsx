@@ -1,14 +1,15 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getRecipe } from '../../catalog';
 import { AppButton } from '../../components/AppButton';
 import { AppDialog } from '../../components/AppDialog';
 import { layoutStyles } from '../../components/layoutStyles';
 import { RoundButton } from '../../components/RoundButton';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { Screen, ScreenFooter } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextField } from '../../components/TextField';
 import { measureDraftText } from '../../domain/entryDraft';
 import { MAX_JOURNAL_TEXT_LENGTH, MAX_SERVINGS } from '../../domain/recordSchema';
@@ -38,10 +39,7 @@ export function EntryFormScreen({
   const kind = subject.kind === 'made' ? 'made' : 'comment';
   const length = { count: measureDraftText(draft.text), max: MAX_JOURNAL_TEXT_LENGTH };
 
-  usePreventRemove(hasChanges && !isFinished, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
 
   // Leaves in an effect, after the render that lifts `usePreventRemove`.
   useEffect(() => {

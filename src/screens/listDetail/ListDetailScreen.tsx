@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { AppButton } from '../../components/AppButton';
 import { EmptyState } from '../../components/EmptyState';
 import { layoutStyles } from '../../components/layoutStyles';
@@ -11,7 +11,7 @@ import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenTitle, StackHeader } from '../../components/ScreenHeader';
 import { formatMenuTotals } from '../../documents/documentLabels';
 import { moveRecipe } from '../../domain/lists';
-import { getMenuItems } from '../../domain/menu';
+import { getMenuItems, type MenuItem } from '../../domain/menu';
 import type { RecipeList } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useActions, useAppState } from '../../hooks/useAppStore';
@@ -38,7 +38,10 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
   const { editList } = useActions();
   const [editStep, setEditStep] = useState<ListEditStep | null>(null);
   const [openSheet, setOpenSheet] = useState<'recipes' | 'guests' | null>(null);
-  const items = useMemo(() => getMenuItems(list), [list]);
+  const storedItems = useMemo(() => getMenuItems(list), [list]);
+  // ReorderableList expects `data` to change within `onReorder`, before the write has started.
+  const [movedItems, setMovedItems] = useState<MenuItem[] | null>(null);
+  const items = movedItems ?? storedItems;
   const hasItems = items.length > 0;
   // Only vertical movement starts a drag, which leaves the swipe back to the navigator.
   const panGesture = useMemo(
@@ -46,10 +49,12 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
     [],
   );
 
-  function moveItem(fromIndex: number, toIndex: number): void {
+  async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
     const [item, target] = [items[fromIndex], items[toIndex]];
     if (!item || !target) return;
-    void editList(list.id, (current) => moveRecipe(current, item.recipe.id, target.recipe.id));
+    setMovedItems(reorderItems(items, fromIndex, toIndex));
+    await editList(list.id, (current) => moveRecipe(current, item.recipe.id, target.recipe.id));
+    setMovedItems(null);
   }
 
   return (

@@ -49,7 +49,7 @@ export function MenuItemCard({
   const servingsText = t('recipes.serves', { count: servings });
 
   const pressProps = {
-    onPress: () => navigation.push('RecipeDetail', { recipeId: recipe.id, servings }),
+    onPress: () => navigation.navigate('RecipeDetail', { recipeId: recipe.id, servings }),
     onLongPress: () => {
       playLightHaptic();
       startDrag();

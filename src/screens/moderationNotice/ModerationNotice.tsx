@@ -5,7 +5,8 @@ import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Callout } from '../../components/Callout';
 import { SceneImage } from '../../components/SceneImage';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 export function ModerationNotice({ onContinue }: { onContinue: () => void }): ReactElement {

@@ -16,6 +16,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
       <Screen>
         <StatusBar style="light" />
         <Image
+          accessible
           alt={t('journal.photo.label')}
           source={{ uri: route.params.uri }}
           contentFit="contain"

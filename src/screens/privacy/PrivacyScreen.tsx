@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { layoutStyles } from '../../components/layoutStyles';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { ScreenTitle, StackHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 
 const TOPICS = [
   { topic: 'device', icon: 'phone-portrait-outline', tone: 'success' },

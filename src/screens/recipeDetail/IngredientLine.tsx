@@ -51,7 +51,7 @@ export function IngredientLine({ line, scaleFactor }: IngredientLineProps): Reac
   return (
     <AppPressable
       aria-label={[`${amount} ${name}`, ...notes, statusLabel].join(', ')}
-      onPress={() => navigation.push('IngredientDefinition', { ingredientId })}
+      onPress={() => navigation.navigate('IngredientDefinition', { ingredientId })}
       style={[layoutStyles.groupRow, layoutStyles.buttonRow]}
     >
       {!isCompact && (

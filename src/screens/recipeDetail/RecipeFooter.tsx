@@ -39,7 +39,7 @@ export function RecipeFooter({ recipe, servings }: MenuItem): ReactElement {
       />
       <AppButton
         label={t('journal.madeThis')}
-        onPress={() => navigation.push('EntryForm', { ...batch, kind: 'made' })}
+        onPress={() => navigation.navigate('EntryForm', { ...batch, kind: 'made' })}
         style={layoutStyles.fill}
       />
       {openSheet === 'lists' && (
@@ -54,13 +54,13 @@ export function RecipeFooter({ recipe, servings }: MenuItem): ReactElement {
               icon: 'list-outline',
               label: t('recipes.tools.stepByStep'),
               description: t('recipes.tools.stepByStepDescription'),
-              onPress: () => navigation.push('StepByStep', batch),
+              onPress: () => navigation.navigate('StepByStep', batch),
             },
             {
               icon: 'cart-outline',
               label: t('lists.shopping.title'),
               description: t('recipes.tools.shoppingDescription'),
-              onPress: () => navigation.push('ShoppingList', batch),
+              onPress: () => navigation.navigate('ShoppingList', batch),
             },
             {
               icon: 'share-outline',

@@ -67,7 +67,7 @@ export const RecipeJournalSection = memo(function RecipeJournalSection({
           icon="chatbubble-outline"
           text={t('journal.kinds.comment')}
           label={t('journal.addComment')}
-          onPress={() => navigation.push('EntryForm', { recipeId, kind: 'comment' })}
+          onPress={() => navigation.navigate('EntryForm', { recipeId, kind: 'comment' })}
         />
       </View>
       <AppText variant="metadata" tone="neutral">

@@ -52,11 +52,11 @@ export const JournalEntryCard = memo(function JournalEntryCard({
   const openRecipeAction = {
     icon: 'book-outline',
     label: t('journal.openRecipe'),
-    onPress: () => navigation.push('RecipeDetail', { recipeId: recipe.id }),
+    onPress: () => navigation.navigate('RecipeDetail', { recipeId: recipe.id }),
   } as const;
 
   function openEntry(): void {
-    if (isEditableEntry(entry)) navigation.push('EntryForm', { entry });
+    if (isEditableEntry(entry)) navigation.navigate('EntryForm', { entry });
     else setIsMenuOpen(true);
   }
 

@@ -72,7 +72,7 @@ export const RecipeCard = memo(function RecipeCard({
   return (
     <AppPressable
       aria-label={[recipe.name, summary, detailText, ...statusLabels].join(', ')}
-      onPress={() => navigation.push('RecipeDetail', { recipeId: recipe.id })}
+      onPress={() => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
       style={[cardStyles.surface, isTile ? styles.tile : recipeRowStyles.row]}
     >
       <RecipeImage

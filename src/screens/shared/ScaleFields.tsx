@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ErrorText } from '../../components/ErrorText';
 import { layoutStyles } from '../../components/layoutStyles';
 import { TextField } from '../../components/TextField';
 import { MAX_SERVINGS } from '../../domain/recordSchema';
@@ -52,9 +53,7 @@ export function ScaleFields({
       {result.isValid || isIncomplete ? (
         <AppText tone="neutral">{hint}</AppText>
       ) : (
-        <AppText role="alert" aria-live="polite" tone="danger">
-          {t(`recipes.scale.errors.${result.cause}`, { max: MAX_SERVINGS })}
-        </AppText>
+        <ErrorText message={t(`recipes.scale.errors.${result.cause}`, { max: MAX_SERVINGS })} />
       )}
     </View>
   );

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
-import { Screen, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 interface SignInLayoutProps {

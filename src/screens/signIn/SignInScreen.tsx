@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/TextField';
@@ -20,6 +21,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   async function requestCode(): Promise<void> {
     if (isSending) return;
+    // The next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     setIsSending(true);
     const outcome = await syncEngine.requestCode(email);
     setIsSending(false);

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppDialog } from '../../components/AppDialog';
 import { TextField } from '../../components/TextField';
@@ -33,7 +33,6 @@ export function VerifyCodeScreen({ route, navigation }: ScreenProps<'VerifyCode'
       actions.showToast({ message: t('account.code.signedIn'), tone: 'success' });
       if (navigation.isFocused()) navigation.popToTop();
     } else if (outcome.kind === 'localDataConflict') {
-      Keyboard.dismiss();
       setPreviousEmail(outcome.previousEmail);
     } else {
       setErrorMessage(formatSignInFailure(t, outcome));
