@@ -8,6 +8,11 @@ from fastapi.routing import APIRoute
 from starlette.types import Message
 
 from jorum_server.errors import ApiError
+from jorum_server.limits import MB
+
+# Handling a body takes several times its size in memory, so a worker handles one large body at
+# a time.
+LARGE_BODY_BYTES = 1 * MB
 
 
 def limit_body(request: Request, max_bytes: int, create_error: Callable[[], ApiError]) -> Request:
@@ -39,7 +44,12 @@ def create_limited_route_class(
                 return handle_request
 
             async def handle_limited_request(request: Request) -> Response:
-                return await handle_request(limit_body(request, max_bytes, create_error))
+                request = limit_body(request, max_bytes, create_error)
+                if len(await request.body()) < LARGE_BODY_BYTES:
+                    return await handle_request(request)
+                # Taken once the body has arrived, so that a slow client cannot hold it.
+                async with request.app.state.large_body_lock:
+                    return await handle_request(request)
 
             return handle_limited_request
 

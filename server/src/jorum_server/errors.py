@@ -42,7 +42,7 @@ class ValidationErrorResponse(ApiModel):
 
 
 class ApiError(HTTPException):
-    """An HTTPException, because FastAPI turns any other error in reading a body into a 400."""
+    """An error that `handle_http_error` answers with an ErrorResponse."""
 
     status: ClassVar[int]
     code: ClassVar[ErrorCode]

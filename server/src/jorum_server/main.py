@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory jorum_server.main:create_app`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -21,6 +22,7 @@ from jorum_server.sync.router import router as sync_router
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
+    app.state.large_body_lock = asyncio.Lock()
     app.state.photo_storage = PhotoStorage(settings.photo_directory)
     async with open_database_engine(settings) as engine:
         app.state.engine = engine

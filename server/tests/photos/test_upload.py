@@ -3,8 +3,10 @@ import json
 import socket
 from http.client import HTTPResponse
 
+import hypothesis
 import pytest
 from aiofiles.threadpool.binary import AsyncBufferedIOBase
+from hypothesis import strategies as st
 
 from jorum_server.limits import GB, KB, MB
 from tests.support.builders import build_id, build_image
@@ -76,6 +78,19 @@ def test_file_that_is_not_an_acceptable_jpeg_is_refused(device, list_photo_files
     assert response.status_code == 422
     assert response.json()["detail"][0]["loc"] == ["body", "file"]
     assert list_photo_files() == []
+
+
+@hypothesis.settings(
+    max_examples=200,
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.function_scoped_fixture],
+)
+@hypothesis.given(offset=st.integers(0, 700), replacement=st.binary(min_size=1, max_size=8))
+def test_corrupted_header_never_causes_a_server_error(device, offset, replacement):
+    content = JPEG[:offset] + replacement + JPEG[offset + len(replacement) :]
+
+    assert device.upload_photo(PHOTO_ID, content).status_code in (204, 422)
 
 
 @pytest.mark.parametrize("options", [{"files": {"photo": JPEG}}, {"content": JPEG}, {}])

@@ -2,8 +2,11 @@ import random
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import select
 
 from dev.polling import wait_until
+from jorum_server.database import begin_transaction
+from jorum_server.sync.models import StoredRecord
 from tests.support.builders import build_entries, build_entry, build_mark, build_timestamp
 from tests.support.device import Device, get_sorted_statuses, run_concurrently
 
@@ -31,6 +34,32 @@ def test_polling_reader_misses_nothing_from_eight_writers(device, writers):
                 since = page["nextSince"]
 
     assert pulled_ids == set().union(*(future.result() for future in futures))
+
+
+def test_reader_gets_a_slow_push_that_started_before_a_fast_one(
+    client, device, writers, execute_sql
+):
+    def count_blocked_pushes():
+        statement = "SELECT 1 FROM pg_stat_activity WHERE datname = current_database()"
+        return len(execute_sql(f"{statement} AND wait_event_type = 'Lock'"))
+
+    device.push(build_mark())
+    since = device.get_since()
+    slow_record, fast_record = build_mark(updatedAt=build_timestamp(1)), build_entry()
+    transaction = begin_transaction(client.app.state.engine)
+
+    with (
+        ThreadPoolExecutor() as executor,
+        client.portal.wrap_async_context_manager(transaction) as connection,
+    ):
+        client.portal.call(connection.execute, select(StoredRecord).with_for_update())
+        executor.submit(writers[0].push, slow_record)
+        wait_until(count_blocked_pushes)
+        fast_push = executor.submit(writers[1].push, fast_record)
+        wait_until(lambda: fast_push.done() or count_blocked_pushes() == 2)
+        page = device.pull_page(since)
+
+    assert page["records"] + device.pull(page["nextSince"]) == [slow_record, fast_record]
 
 
 def test_latest_of_concurrent_versions_wins_in_any_record_order(device, writers, execute_sql):
