@@ -9,15 +9,24 @@ const nodeProject = {
   modulePathIgnorePatterns: ['<rootDir>/server/'],
 };
 
-function buildPlatformProject(platform) {
+function buildPlatformProject(platform, otherPlatform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/*.device.test.ts'],
-    testPathIgnorePatterns: ignoredPaths,
+    testPathIgnorePatterns: [...ignoredPaths, `\\.${otherPlatform}\\.test\\.tsx$`],
     modulePathIgnorePatterns: ['<rootDir>/server/'],
+    // Metro follows this package's `react-native` field. Jest would load the compiled `main`,
+    // in which Babel does not recognize the worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/failOnConsole.ts',
+    ],
   };
 }
 
@@ -30,8 +39,8 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: [...ignoredPaths, '\\.(device|server)\\.test\\.ts$'],
     },
-    buildPlatformProject('ios'),
-    buildPlatformProject('android'),
+    buildPlatformProject('ios', 'android'),
+    buildPlatformProject('android', 'ios'),
     { ...nodeProject, displayName: 'contract', testMatch: ['**/*.server.test.ts'] },
   ],
 };
