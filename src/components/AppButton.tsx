@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, Button } from 'react-native-paper';
 import { useAppTheme } from '../theme/appTheme';
 import { MIN_TOUCH_SIZE, radii } from '../theme/metrics';
 import { MAX_CONTROL_FONT_SCALE, textStyles } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
+
+const ICON_SIZE = 18;
 
 export type ButtonVariant = 'primary' | 'danger' | 'outlined' | 'text';
 
@@ -38,14 +40,18 @@ export function AppButton({
     text: { mode: 'text', textColor: colors.successForeground },
   } as const;
 
+  function renderIcon({ color }: { color: string }): ReactElement | undefined {
+    if (isBusy) return <ActivityIndicator aria-hidden size={ICON_SIZE} color={color} />;
+    return icon && <Icon name={icon} size={ICON_SIZE} color={color} />;
+  }
+
   return (
     <Button
       {...propsByVariant[variant]}
       accessibilityLabel={label}
-      icon={icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
+      icon={isBusy || icon ? renderIcon : undefined}
       onPress={onPress}
       disabled={isDisabled || isBusy}
-      loading={isBusy}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={[styles.button, style]}
       contentStyle={isSmall ? styles.smallContent : styles.content}

@@ -75,7 +75,7 @@ export function AppDialog({
             </AppText>
             {message !== undefined && <AppText tone="neutral">{message}</AppText>}
             {children}
-            <View style={[styles.buttons, !hasStackedButtons && layoutStyles.wrappingRow]}>
+            <View style={[styles.buttons, !hasStackedButtons && styles.buttonRow]}>
               {buttons.map((button) => (
                 <AppButton key={button.label} isSmall style={layoutStyles.grow} {...button} />
               ))}
@@ -101,6 +101,8 @@ const useStyles = createStylesHook((colors) =>
     // Cancels the top margin that Paper gives to a dialog's first child.
     scrollView: { marginTop: 0 },
     body: { gap: 12, padding: 22 },
+    // When the row wraps, Cancel goes to the bottom, as it does in a stack.
+    buttonRow: { flexDirection: 'row', flexWrap: 'wrap-reverse' },
     buttons: { gap: 8, marginTop: 6 },
   }),
 );

@@ -101,7 +101,7 @@ function SheetPanel({
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} style={layoutStyles.fill}>
+            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             {headerAction}
@@ -159,6 +159,7 @@ const useStyles = createStylesHook((colors) =>
       paddingLeft: spacing.screenMargin,
       paddingRight: 8,
     },
+    title: { flex: 1, paddingVertical: 6 },
     body: { paddingHorizontal: spacing.screenMargin, paddingTop: 4, paddingBottom: 8 },
     footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 10 },
   }),

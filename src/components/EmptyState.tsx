@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '../theme/useScreenLayout';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { SceneImage, type SceneName } from './SceneImage';
@@ -20,9 +21,10 @@ export function EmptyState({
   actionLabel,
   onAction,
 }: EmptyStateProps): ReactElement {
+  const { isCompact, isShort } = useScreenLayout();
   return (
     <View style={styles.container}>
-      <SceneImage scene={scene} size={160} />
+      <SceneImage scene={scene} size={isCompact || isShort ? 88 : 160} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>
           {title}
@@ -43,8 +45,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 20,
-    paddingVertical: 24,
+    gap: 18,
+    paddingVertical: 12,
   },
   text: { maxWidth: 320, gap: 6 },
 });

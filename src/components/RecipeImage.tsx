@@ -11,7 +11,14 @@ interface RecipeImageProps {
 
 /** Decorative: the recipe's name always stands beside its picture. */
 export function RecipeImage({ recipeId, style }: RecipeImageProps): ReactElement {
-  return <Image alt="" source={illustrationSources[recipeId]} contentFit="cover" style={style} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={illustrationSources[recipeId]}
+      contentFit="cover"
+      style={style}
+    />
+  );
 }
 
 /** The layout of a row that starts with a recipe's picture. */

@@ -15,7 +15,7 @@ export type SceneName = keyof typeof sceneSources;
 export function SceneImage({ scene, size }: { scene: SceneName; size: number }): ReactElement {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={sceneSources[scene]}
       style={{ width: size, height: size, borderRadius: size / 4 }}
     />

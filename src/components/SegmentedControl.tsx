@@ -69,7 +69,10 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.surfaceRaised,
     },
     option: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: MIN_TOUCH_SIZE,
+      paddingHorizontal: 8,
       minHeight: MIN_TOUCH_SIZE,
       justifyContent: 'center',
       borderRadius: radii.pill,

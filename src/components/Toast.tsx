@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { createStylesHook } from '../theme/appTheme';
-import type { Tone } from '../theme/colors';
+import { useAppTheme } from '../theme/appTheme';
+import { getToneColor, type Tone } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useScreenLayout } from '../theme/useScreenLayout';
 import { AppText } from './AppText';
@@ -28,7 +28,7 @@ interface ToastProps {
 
 /** Floats above the tab bar, a screen's footer and the keyboard. */
 export function Toast({ message, tone, action, onDismiss }: ToastProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useAppTheme();
   const { tabBarClearance } = useScreenLayout();
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function Toast({ message, tone, action, onDismiss }: ToastProps): ReactEl
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       onDismiss={onDismiss}
       wrapperStyle={[styles.wrapper, { paddingBottom: tabBarClearance }]}
-      style={styles.snackbar}
+      style={[styles.snackbar, { borderColor: getToneColor(colors, tone) }]}
     >
       <View role="alert" style={layoutStyles.row}>
         <Icon name={ICONS_BY_TONE[tone]} tone={tone} />
@@ -57,7 +57,6 @@ export function Toast({ message, tone, action, onDismiss }: ToastProps): ReactEl
 
 /** Stays mounted, because KeyboardAvoidingView ignores a keyboard that opened before it mounted. */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
       <View style={[layoutStyles.fill, styles.passThrough]}>{children}</View>
@@ -65,16 +64,13 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    passThrough: { pointerEvents: 'box-none' },
-    wrapper: { maxWidth: 520, alignSelf: 'center' },
-    snackbar: {
-      marginHorizontal: spacing.screenMargin,
-      marginVertical: 0,
-      borderRadius: radii.sheet,
-      borderWidth: 1,
-      borderColor: colors.borderStrong,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  wrapper: { maxWidth: 520, alignSelf: 'center' },
+  snackbar: {
+    marginHorizontal: spacing.screenMargin,
+    marginVertical: 0,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+  },
+});

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '../components/Overlay';
 import { Toast, ToastHost } from '../components/Toast';
@@ -40,23 +40,26 @@ export function AppShell(): ReactElement | null {
   return (
     <AppThemeContext value={theme}>
       <PaperProvider theme={paperTheme}>
-        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <ErrorBoundary
-          fallbackRender={({ resetErrorBoundary }) => (
-            <FailureScreen cause="crash" onRetry={() => resetErrorBoundary()} />
-          )}
-        >
-          <OverlayHost>
-            {loadStatus === 'failed' ? (
-              <FailureScreen cause="storage" onRetry={actions.startApp} />
-            ) : (
-              <RootNavigator />
+        {/* PaperProvider resets a custom theme's animation scale, which carries Reduce Motion. */}
+        <ThemeProvider theme={paperTheme}>
+          <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => (
+              <FailureScreen cause="crash" onRetry={() => resetErrorBoundary()} />
             )}
-          </OverlayHost>
-          <ToastHost>
-            <CurrentToast />
-          </ToastHost>
-        </ErrorBoundary>
+          >
+            <OverlayHost>
+              {loadStatus === 'failed' ? (
+                <FailureScreen cause="storage" onRetry={actions.startApp} />
+              ) : (
+                <RootNavigator />
+              )}
+            </OverlayHost>
+            <ToastHost>
+              <CurrentToast />
+            </ToastHost>
+          </ErrorBoundary>
+        </ThemeProvider>
       </PaperProvider>
     </AppThemeContext>
   );

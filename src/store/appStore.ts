@@ -73,10 +73,16 @@ export function createAppStore(services: AppServices): AppStore {
   }
 
   recordRepository.subscribe((changes) => setState((views) => updateRecordViews(views, changes)));
+  recordRepository.subscribeToWrites(() => {
+    const unreadableCount = recordRepository.countUnreadableValues();
+    if (unreadableCount !== state.getState().unreadableCount) setState({ unreadableCount });
+  });
   syncEngine.subscribe(() => setState({ sync: syncEngine.getSnapshot() }));
-  syncEngine.subscribeToFailures(({ kind }) =>
-    showToast({ message: i18n.t(`account.failureToast.${kind}`), tone: 'warning' }),
-  );
+  syncEngine.subscribeToFailures(({ kind }) => {
+    // An edit triggers a sync, whose failure must not take away that edit's Undo.
+    if (state.getState().toast?.action) return;
+    showToast({ message: i18n.t(`account.failureToast.${kind}`), tone: 'warning' });
+  });
 
   const actions: AppActions = {
     ...createRecordActions({

@@ -5,7 +5,7 @@ export type EntryContent = Pick<JournalEntry, 'text' | 'occurredAt' | 'servings'
 
 /** The user's edits. Each resolves to false when it was not stored, after reporting the failure. */
 export interface RecordActions {
-  toggleIngredient(ingredientId: string): Promise<boolean>;
+  setIngredientOwned(ingredientId: string, owned: boolean): Promise<boolean>;
   toggleMark(recipeId: string, mark: 'flagged' | 'favorite'): Promise<boolean>;
   createList(name: string, initialize?: (list: RecipeList) => RecipeList): Promise<boolean>;
   /** `update` receives the current list, so that a change that synced meanwhile is kept. */
@@ -45,12 +45,12 @@ export function createRecordActions({
   }
 
   return {
-    toggleIngredient: (ingredientId) =>
+    setIngredientOwned: (ingredientId, owned) =>
       editRecord('inventoryItem', ingredientId, (item) => ({
         ...item,
         type: 'inventoryItem',
         ingredientId,
-        owned: !item?.owned || item.deleted,
+        owned,
         deleted: false,
       })),
 

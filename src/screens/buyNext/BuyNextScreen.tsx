@@ -16,15 +16,15 @@ import { RecipeCard } from '../shared/RecipeCard';
 
 export function BuyNextScreen({ navigation }: ScreenProps<'BuyNext'>): ReactElement {
   const { t } = useTranslation();
-  const { toggleIngredient, showToast } = useActions();
+  const { setIngredientOwned, showToast } = useActions();
   const advice = usePurchaseAdvice();
 
   async function addToInventory(ingredient: Ingredient): Promise<void> {
-    if (!(await toggleIngredient(ingredient.id))) return;
+    if (!(await setIngredientOwned(ingredient.id, true))) return;
     showToast({
       message: t('inventory.buyNext.added', { name: getInlineIngredientName(ingredient) }),
       tone: 'success',
-      action: { label: t('common.undo'), onPress: () => toggleIngredient(ingredient.id) },
+      action: { label: t('common.undo'), onPress: () => setIngredientOwned(ingredient.id, false) },
     });
   }
 

@@ -47,7 +47,7 @@ function useInventoryCounts(): { tickedCount: number; coveredCount: number } {
 
 export function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { tabBarClearance } = useScreenLayout();
+  const { isCompact, tabBarClearance } = useScreenLayout();
   const { state } = useAppStore();
   const counts = useInventoryCounts();
   const [query, setQuery] = useState('');
@@ -83,7 +83,10 @@ export function InventoryScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.Inventory')} summary={t('inventory.summary', counts)}>
+      <TabHeader
+        title={t('common.tabs.Inventory')}
+        summary={t(isCompact ? 'inventory.shortSummary' : 'inventory.summary', counts)}
+      >
         <SearchField
           placeholder={t('inventory.searchPlaceholder')}
           query={query}

@@ -58,8 +58,7 @@ export function JournalFilters(): ReactElement {
         <RecipePickerSheet
           title={t('journal.filterByRecipe')}
           recipes={pickerRecipes}
-          selectedIds={[]}
-          onToggle={selectRecipe}
+          onSelect={selectRecipe}
           onDismiss={() => setPickerRecipes(null)}
         />
       )}

@@ -19,7 +19,7 @@ export function AddRecipesSheet({ list, onDismiss }: AddRecipesSheetProps): Reac
       title={t('lists.detail.addRecipes')}
       recipes={recipes}
       selectedIds={list.recipeIds}
-      onToggle={(recipeId) => editList(list.id, (current) => toggleRecipe(current, recipeId))}
+      onSelect={(recipeId) => editList(list.id, (current) => toggleRecipe(current, recipeId))}
       onDismiss={onDismiss}
     />
   );

@@ -17,7 +17,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactE
         <StatusBar style="light" />
         <Image
           accessible
-          alt={t('journal.photo.label')}
+          accessibilityLabel={t('journal.photo.label')}
           source={{ uri: route.params.uri }}
           contentFit="contain"
           style={StyleSheet.absoluteFill}

@@ -54,21 +54,23 @@ export function IngredientLine({ line, scaleFactor }: IngredientLineProps): Reac
       onPress={() => navigation.navigate('IngredientDefinition', { ingredientId })}
       style={[layoutStyles.groupRow, layoutStyles.buttonRow]}
     >
-      {!isCompact && (
-        <AppText variant="subheading" style={styles.amountColumn}>
-          {amount}
-        </AppText>
-      )}
-      <View style={layoutStyles.fill}>
-        <AppText>
-          {isCompact && <AppText variant="subheading">{amount} </AppText>}
-          {name}
-        </AppText>
-        {notes.map((note) => (
-          <AppText key={note} variant="caption" tone="neutral">
-            {note}
+      <View style={styles.text}>
+        {!isCompact && (
+          <AppText variant="subheading" style={styles.amountColumn}>
+            {amount}
           </AppText>
-        ))}
+        )}
+        <View style={layoutStyles.fill}>
+          <AppText>
+            {isCompact && <AppText variant="subheading">{amount} </AppText>}
+            {name}
+          </AppText>
+          {notes.map((note) => (
+            <AppText key={note} variant="caption" tone="neutral">
+              {note}
+            </AppText>
+          ))}
+        </View>
       </View>
       {status === 'missing' && (
         <AppText variant="metadata" tone="danger">
@@ -80,4 +82,7 @@ export function IngredientLine({ line, scaleFactor }: IngredientLineProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ amountColumn: { width: 76 } });
+const styles = StyleSheet.create({
+  text: { flex: 1, flexDirection: 'row', gap: 8 },
+  amountColumn: { width: 76 },
+});

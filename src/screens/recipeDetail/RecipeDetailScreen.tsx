@@ -97,7 +97,9 @@ function TwoColumnLayout({ recipe, servings, children }: LayoutProps): ReactElem
           <RecipeFooter recipe={recipe} servings={servings} />
         </View>
         <View style={styles.methodColumn}>
-          <ScreenScrollView>{children}</ScreenScrollView>
+          <ScreenScrollView>
+            <View style={styles.methodContent}>{children}</View>
+          </ScreenScrollView>
         </View>
       </View>
     </Screen>
@@ -118,6 +120,8 @@ const useStyles = createStylesHook((colors) =>
     scrollContent: { paddingBottom: spacing.screenMargin },
     columns: { flex: 1, flexDirection: 'row' },
     overviewColumn: { width: '43%' },
+    // Lines the first heading up with the header of the other column.
+    methodContent: { marginTop: 8 - spacing.sectionGap },
     methodColumn: { flex: 1, borderLeftWidth: 1, borderColor: colors.border },
   }),
 );

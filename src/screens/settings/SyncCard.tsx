@@ -61,7 +61,7 @@ function SyncStatusCard(): ReactElement {
           tone={error ? 'warning' : 'success'}
         />
         <View style={layoutStyles.fill}>
-          <AppText variant="subheading" numberOfLines={2}>
+          <AppText variant="subheading" numberOfLines={1} ellipsizeMode="middle">
             {sync.email}
           </AppText>
           <AppText variant="metadata" tone="neutral">

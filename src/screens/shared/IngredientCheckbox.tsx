@@ -28,7 +28,7 @@ export function IngredientCheckbox({
   onLongPress,
 }: IngredientCheckboxProps): ReactElement {
   const { t } = useTranslation();
-  const { toggleIngredient } = useActions();
+  const { setIngredientOwned } = useActions();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const isTicked = useAppState((state) => state.tickedIngredientIds.has(ingredient.id));
   const coveredByIds = useAppState(
@@ -39,7 +39,7 @@ export function IngredientCheckbox({
 
   function tickAnyway(): void {
     setIsExplanationOpen(false);
-    void toggleIngredient(ingredient.id);
+    void setIngredientOwned(ingredient.id, true);
   }
 
   return (
@@ -48,7 +48,9 @@ export function IngredientCheckbox({
         label={isCovered ? `${title}, ${detailText}` : title}
         isChecked={isTicked || isCovered}
         isLocked={isCovered}
-        onPress={() => (isCovered ? setIsExplanationOpen(true) : toggleIngredient(ingredient.id))}
+        onPress={() =>
+          isCovered ? setIsExplanationOpen(true) : setIngredientOwned(ingredient.id, !isTicked)
+        }
         onLongPress={onLongPress}
       >
         <View style={layoutStyles.fill}>

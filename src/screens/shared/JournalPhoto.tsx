@@ -14,7 +14,14 @@ import { radii } from '../../theme/metrics';
 export function PhotoPreview({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  return <Image accessible alt={t('journal.photo.label')} source={{ uri }} style={styles.frame} />;
+  return (
+    <Image
+      accessible
+      accessibilityLabel={t('journal.photo.label')}
+      source={{ uri }}
+      style={styles.frame}
+    />
+  );
 }
 
 function PhotoPlaceholder({ isLoading }: { isLoading: boolean }): ReactElement {

@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   tileImage: { width: '100%', aspectRatio: 1.15, borderRadius: radii.field },
   tileBody: {
     flexDirection: 'row',
-    gap: 2,
+    gap: 6,
     paddingTop: 10,
     paddingHorizontal: 6,
     paddingBottom: 4,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Recipe } from '../../catalog/types';
 import { AppButton } from '../../components/AppButton';
+import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { CheckboxRow } from '../../components/CheckboxRow';
@@ -17,8 +18,9 @@ import { spacing } from '../../theme/metrics';
 
 interface RecipeChoicesProps {
   recipes: readonly Recipe[];
-  selectedIds: readonly string[];
-  onToggle: (recipeId: string) => void;
+  /** Makes the rows checkboxes. Without it they are buttons, for a single choice. */
+  selectedIds?: readonly string[];
+  onSelect: (recipeId: string) => void;
 }
 
 interface RecipePickerSheetProps extends RecipeChoicesProps {
@@ -37,20 +39,54 @@ export function RecipePickerSheet({
       isFullHeight
       title={title}
       onDismiss={onDismiss}
-      footer={<AppButton label={t('common.done')} onPress={onDismiss} />}
+      footer={
+        choicesProps.selectedIds && <AppButton label={t('common.done')} onPress={onDismiss} />
+      }
     >
       <RecipeChoices {...choicesProps} />
     </BottomSheet>
   );
 }
 
-function RecipeChoices({ recipes, selectedIds, onToggle }: RecipeChoicesProps): ReactElement {
+function RecipeChoices({ recipes, selectedIds, onSelect }: RecipeChoicesProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = useMemo(
     () => searchRecipes(query).filter((recipe) => recipes.includes(recipe)),
     [query, recipes],
   );
+
+  function renderRow({ item: recipe }: { item: Recipe }): ReactElement {
+    const content = (
+      <View style={[layoutStyles.row, layoutStyles.fill]}>
+        <RecipeImage recipeId={recipe.id} style={recipeRowStyles.smallThumbnail} />
+        <View style={layoutStyles.fill}>
+          <AppText variant="subheading">{recipe.name}</AppText>
+          <AppText variant="metadata" tone="neutral">
+            {formatRecipeSummary(t, recipe, true)}
+          </AppText>
+        </View>
+      </View>
+    );
+    const onPress = (): void => onSelect(recipe.id);
+    return selectedIds ? (
+      <CheckboxRow
+        label={recipe.name}
+        isChecked={selectedIds.includes(recipe.id)}
+        onPress={onPress}
+      >
+        {content}
+      </CheckboxRow>
+    ) : (
+      <AppPressable
+        aria-label={recipe.name}
+        onPress={onPress}
+        style={[layoutStyles.groupRow, layoutStyles.row]}
+      >
+        {content}
+      </AppPressable>
+    );
+  }
 
   return (
     <>
@@ -65,23 +101,7 @@ function RecipeChoices({ recipes, selectedIds, onToggle }: RecipeChoicesProps): 
         windowSize={5}
         style={styles.list}
         contentContainerStyle={layoutStyles.grow}
-        renderItem={({ item: recipe }) => (
-          <CheckboxRow
-            label={recipe.name}
-            isChecked={selectedIds.includes(recipe.id)}
-            onPress={() => onToggle(recipe.id)}
-          >
-            <View style={[layoutStyles.row, layoutStyles.fill]}>
-              <RecipeImage recipeId={recipe.id} style={recipeRowStyles.smallThumbnail} />
-              <View style={layoutStyles.fill}>
-                <AppText variant="subheading">{recipe.name}</AppText>
-                <AppText variant="metadata" tone="neutral">
-                  {formatRecipeSummary(t, recipe, true)}
-                </AppText>
-              </View>
-            </View>
-          </CheckboxRow>
-        )}
+        renderItem={renderRow}
         ListEmptyComponent={
           <EmptyState
             scene="search"

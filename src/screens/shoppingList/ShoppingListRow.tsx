@@ -16,7 +16,7 @@ interface ShoppingListRowProps {
 /** The row's checkbox is the ingredient's tick in Inventory. */
 export function ShoppingListRow({ row, isOwned }: ShoppingListRowProps): ReactElement {
   const { t } = useTranslation();
-  const { toggleIngredient } = useActions();
+  const { setIngredientOwned } = useActions();
   const units = useAppState((state) => state.settings.units);
   const { name, amount, detail, notes } = formatShoppingRow(t, row, units);
 
@@ -24,7 +24,7 @@ export function ShoppingListRow({ row, isOwned }: ShoppingListRowProps): ReactEl
     <CheckboxRow
       label={[name, amount, detail, ...notes].filter(Boolean).join(', ')}
       isChecked={isOwned}
-      onPress={() => toggleIngredient(row.ingredient.id)}
+      onPress={() => setIngredientOwned(row.ingredient.id, !isOwned)}
     >
       <View style={layoutStyles.fill}>
         <View style={layoutStyles.topAlignedRow}>

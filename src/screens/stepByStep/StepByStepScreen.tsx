@@ -65,10 +65,12 @@ export function StepByStepScreen({ route, navigation }: ScreenProps<'StepByStep'
           {t('recipes.stepByStep.progress', progress)}
         </AppText>
       </StackHeader>
-      <View style={styles.progressTrack}>
-        <View
-          style={[styles.progressBar, { width: `${(100 * progress.count) / progress.total}%` }]}
-        />
+      <View style={layoutStyles.content}>
+        <View style={styles.progressTrack}>
+          <View
+            style={[styles.progressBar, { width: `${(100 * progress.count) / progress.total}%` }]}
+          />
+        </View>
       </View>
       <ScreenScrollView bottomClearance={0}>
         <Section label={t('recipes.stepByStep.ingredients', { count: servings })}>
@@ -121,7 +123,12 @@ export function StepByStepScreen({ route, navigation }: ScreenProps<'StepByStep'
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    progressTrack: { height: 4, backgroundColor: colors.surfaceRaised },
+    progressTrack: {
+      height: 4,
+      overflow: 'hidden',
+      borderRadius: 2,
+      backgroundColor: colors.surfaceRaised,
+    },
     progressBar: { height: 4, backgroundColor: colors.successForeground },
     task: { flex: 1, paddingVertical: 4 },
     doneTask: { opacity: 0.62 },
