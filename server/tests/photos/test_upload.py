@@ -80,6 +80,7 @@ def test_file_that_is_not_an_acceptable_jpeg_is_refused(device, list_photo_files
     assert list_photo_files() == []
 
 
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @hypothesis.settings(
     max_examples=200,
     derandomize=True,

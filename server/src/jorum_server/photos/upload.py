@@ -7,7 +7,6 @@ from io import BytesIO
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from PIL import Image
-from PIL.JpegImagePlugin import JpegImageFile
 from starlette.datastructures import UploadFile
 
 from jorum_server.body_limit import limit_body
@@ -41,13 +40,15 @@ async def read_uploaded_jpeg(request: Request, available_bytes: int) -> bytes:
 
 def _validate_jpeg(content: bytes) -> None:
     try:
-        image: Image.Image = JpegImageFile(BytesIO(content))
+        image = Image.open(BytesIO(content), formats=["JPEG"])
         if max(image.size) > MAX_PHOTO_SIDE_PIXELS:
-            message = f"A photo is limited to {MAX_PHOTO_SIDE_PIXELS} pixels a side"
-            raise _create_file_error("image_too_large", message)
+            raise Image.DecompressionBombError
         # Decoding at the smallest scale finds truncated data with a fraction of the memory.
         image.draft(None, (1, 1))
         image.load()
+    except Image.DecompressionBombError:
+        message = f"A photo is limited to {MAX_PHOTO_SIDE_PIXELS} pixels a side"
+        raise _create_file_error("image_too_large", message) from None
     except (OSError, SyntaxError, ValueError):
         raise _create_file_error("invalid_jpeg", "The file is not a complete JPEG image") from None
 
