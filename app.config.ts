@@ -32,6 +32,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template requests it for the development menu.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
