@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { EMAIL } from '../fakes/testDevice';
 import type { FakeDevice } from './fakeDevice';
@@ -22,7 +22,12 @@ export function getButtonLabels(name: Name): string[] {
   return screen.queryAllByRole('button', { name }).map(({ props }) => props.accessibilityLabel);
 }
 
-export const pressButton = (name: Name) => fireEventAsync.press(getButton(name));
+/** Unlike `fireEventAsync`, does not await the handler, which may wait for a held response. */
+export function pressButton(name: Name) {
+  const button = getButton(name);
+  return act(async () => void fireEvent.press(button));
+}
+
 export const pressCheckbox = (name: Name) => fireEventAsync.press(getCheckbox(name));
 export const pressRadio = (name: Name) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
@@ -95,7 +100,7 @@ export async function syncNow() {
   await pressButton('Sync now');
 }
 
-export const getRecipeNames = () => getButtonLabels(/ c\. · .*serves \d/).map(getLabelTitle);
+export const getRecipeNames = () => getButtonLabels(/ · serves \d/).map(getLabelTitle);
 
 /** The recipes of List Detail, in order. */
 export function getMenuRecipeNames(): string[] {
