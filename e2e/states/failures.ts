@@ -54,6 +54,7 @@ export const failureScenarios: Scenario[] = [
           await device.selectTab('Recipes');
           // Search normalizes the query during a render.
           await device.page.evaluate(() => {
+            // eslint-disable-next-line no-extend-native
             String.prototype.normalize = () => {
               throw new Error('Injected failure of normalize');
             };

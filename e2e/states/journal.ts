@@ -2,7 +2,7 @@ import { buildJournalEntry, generateUuid } from '../../test/builders/records';
 import { expect } from '../support/fixtures';
 import { attachPhoto, openRecipe } from '../support/flows';
 import { scrollToTop, swipeLeft } from '../support/gestures';
-import { DEMO_RECORDS, FIXED_TIME, type Scenario } from './scenario';
+import { DEMO_RECORDS, LAUNCH_TIME, type Scenario } from './scenario';
 
 const LONGEST_TEXT = 'Steeped the peels overnight and strained them twice. '
   .repeat(40)
@@ -13,7 +13,7 @@ const longestEntry = buildJournalEntry({
   kind: 'made',
   text: LONGEST_TEXT,
   servings: 500,
-  createdAt: FIXED_TIME.toISOString(),
+  createdAt: LAUNCH_TIME.toISOString(),
 });
 
 /** Its photo is on another device. */
@@ -21,7 +21,7 @@ export const remotePhotoEntry = buildJournalEntry({
   recipeId: 'punch:glogg',
   text: 'On the porch, in the snow.',
   photoId: generateUuid(),
-  createdAt: FIXED_TIME.toISOString(),
+  createdAt: LAUNCH_TIME.toISOString(),
 });
 
 export const journalScenarios: Scenario[] = [
@@ -44,7 +44,7 @@ export const journalScenarios: Scenario[] = [
         text: 'Office party',
         async enter(device) {
           await device.fillSearch('Fish-House');
-          await device.toggleCheckboxes('Fish-House Punch');
+          await device.pressButtons('Fish-House Punch');
         },
       },
       {
@@ -87,6 +87,15 @@ export const journalScenarios: Scenario[] = [
         enter: (device) => device.pressButtons('Back', 'I made this'),
       },
       {
+        name: 'entry-dated-back',
+        text: 'Jan 2, 2027',
+        async enter(device) {
+          await device.pressButtons('Pick a date');
+          await device.page.getByLabel('When').fill('2027-01-02');
+          await device.pressButtons('Done');
+        },
+      },
+      {
         name: 'entry-photo-sources',
         text: 'Take a photo',
         enter: (device) => device.pressButtons('Add a photo'),
@@ -100,7 +109,9 @@ export const journalScenarios: Scenario[] = [
         name: 'entry-photo',
         text: 'Replace',
         async enter(device) {
-          await device.pressButtons('Not now', 'Add a photo');
+          await device.pressButtons('Not now');
+          await device.toggleCheckboxes('Today');
+          await device.pressButtons('Add a photo');
           await attachPhoto(device);
           await device.fillField('Note (optional)', 'Rubbed the limes on the sugar first.');
           await scrollToTop(device.getButton('Replace'));

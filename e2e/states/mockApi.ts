@@ -2,9 +2,9 @@
 import type { UserRecord } from '../../src/domain/records';
 import { serializeValue, SYNC_STATE_KEY } from '../../src/services/storageFormat';
 import { MOCK_API_PATH, type Device } from '../support/device';
-import { FIXED_TIME } from './scenario';
+import { LAUNCH_TIME } from './scenario';
 
-const serverTime = FIXED_TIME.toISOString();
+const serverTime = LAUNCH_TIME.toISOString();
 
 export const EMAIL = 'maya@example.com';
 

@@ -5,7 +5,7 @@ import type { Device, LaunchOptions } from '../support/device';
 import { expect } from '../support/fixtures';
 
 /** The day after the demo account's last entry. */
-export const FIXED_TIME = new Date('2027-01-10T15:00:00-05:00');
+export const LAUNCH_TIME = new Date('2027-01-10T15:00:00-05:00');
 export const DEMO_RECORDS = demoData.records as UserRecord[];
 
 const STABLE_FRAME_COUNT = 6;
@@ -46,18 +46,22 @@ export async function expireToasts({ page }: Device) {
   await page.evaluate(() => window.dispatchEvent(new Event('expireToasts')));
 }
 
-/** Resolves once fonts and images have loaded and the document has stopped changing. */
+/** Resolves once fonts and images have loaded and only spinners still change. */
 export async function waitUntilStable(page: Page) {
   await page.evaluate(async (requiredFrameCount) => {
     let stableFrameCount = 0;
-    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    const observer = new MutationObserver((mutations) => {
+      const isSpinner = ({ target }: MutationRecord) =>
+        (target as Element).closest('[role="progressbar"]');
+      if (!mutations.every(isSpinner)) stableFrameCount = 0;
+    });
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     while (stableFrameCount < requiredFrameCount) {
       await new Promise(requestAnimationFrame);
       const isBusy =
         document.fonts.status === 'loading' ||
         document.getAnimations().some(({ playState }) => playState === 'running') ||
-        [...document.images].some((image) => !image.complete && image.loading !== 'lazy');
+        Array.from(document.images).some((image) => !image.complete && image.loading !== 'lazy');
       stableFrameCount = isBusy ? 0 : stableFrameCount + 1;
     }
     observer.disconnect();
@@ -71,7 +75,8 @@ export async function runScenario(
 ) {
   const { page } = device;
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.clock.setFixedTime(FIXED_TIME);
+  // The clock runs on from this time: React Native's animations never finish under a frozen one.
+  await page.clock.setSystemTime(LAUNCH_TIME);
   await page.addInitScript(deferLongTimers);
   await beforeLaunch?.(device);
   await device.launchApp({ records: DEMO_RECORDS, ...launchOptions });

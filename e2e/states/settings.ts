@@ -3,11 +3,11 @@ import { buildJournalEntry, buildRecipeList } from '../../test/builders/records'
 import type { Device } from '../support/device';
 import { buildBackupFile } from '../support/files';
 import { scrollToTop } from '../support/gestures';
-import { DEMO_RECORDS, FIXED_TIME, type Scenario } from './scenario';
+import { DEMO_RECORDS, LAUNCH_TIME, type Scenario } from './scenario';
 
 const BACKUP_TEXT = serializeBackup(
   [...DEMO_RECORDS, buildRecipeList(), buildJournalEntry(), buildJournalEntry()],
-  FIXED_TIME,
+  LAUNCH_TIME,
 );
 
 function chooseBackup(device: Device, text: string) {

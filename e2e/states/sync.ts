@@ -1,8 +1,9 @@
 import { buildRecipeList } from '../../test/builders/records';
 import type { Device } from '../support/device';
+import { expect } from '../support/fixtures';
 import { remotePhotoEntry } from './journal';
 import { buildSignedInStorage, mockError, mockResponse, mockSync, stallRequests } from './mockApi';
-import { DEMO_RECORDS, FIXED_TIME, type Scenario } from './scenario';
+import { DEMO_RECORDS, LAUNCH_TIME, type Scenario } from './scenario';
 
 const storage = buildSignedInStorage();
 const partyList = buildRecipeList({ name: 'Party' });
@@ -63,7 +64,7 @@ export const syncScenarios: Scenario[] = [
           await device.selectTab('Lists');
           await device.pressButtons('Party');
           await mockSync(device, [
-            { ...partyList, deleted: true, updatedAt: FIXED_TIME.toISOString() },
+            { ...partyList, deleted: true, updatedAt: LAUNCH_TIME.toISOString() },
           ]);
           // Reconnecting starts a sync.
           await device.setOffline(true);
@@ -78,6 +79,25 @@ export const syncScenarios: Scenario[] = [
           await device.selectTab('Settings');
           await stallRequests(device, '/sync');
           await device.pressButtons('Sync now');
+        },
+      },
+    ],
+  },
+  {
+    name: 'photo download',
+    launchOptions: { storage },
+    async beforeLaunch(device) {
+      await mockSync(device, [remotePhotoEntry]);
+      await stallRequests(device, '/photos');
+    },
+    states: [
+      {
+        name: 'journal-photo-loading',
+        async enter(device) {
+          await device.selectTab('Journal');
+          await expect(
+            device.page.getByRole('progressbar', { name: 'Loading the photo' }),
+          ).toBeVisible();
         },
       },
     ],

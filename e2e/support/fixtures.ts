@@ -26,8 +26,10 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     const context = await browser.newContext();
     await provideDevice(await context.newPage(), baseURL, runTest).finally(() => context.close());
   },
-  email: async ({}, runTest) => runTest(`${randomUUID()}@example.com`),
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
+  email: ({}, runTest) => runTest(`${randomUUID()}@example.com`),
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
     async ({}, runTests) => {
       const server = await startServer();
       await runTests(server);
