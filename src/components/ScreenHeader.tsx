@@ -12,7 +12,7 @@ import { RoundButton } from './RoundButton';
 interface TabHeaderProps {
   title: string;
   summary?: string;
-  action?: ReactNode;
+  accessory?: ReactNode;
   isFullWidth?: boolean;
   /** Search and filter controls, which stay in view while the content scrolls. */
   children?: ReactNode;
@@ -21,7 +21,7 @@ interface TabHeaderProps {
 export function TabHeader({
   title,
   summary,
-  action,
+  accessory,
   isFullWidth = false,
   children,
 }: TabHeaderProps): ReactElement {
@@ -40,7 +40,7 @@ export function TabHeader({
               {summary}
             </AppText>
           )}
-          {action}
+          {accessory}
         </View>
       )}
       {children}

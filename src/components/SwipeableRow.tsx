@@ -32,6 +32,7 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
           {actions.map((action) => (
             <AppPressable
               key={action.label}
+              aria-label={action.label}
               tabIndex={-1}
               onPress={() => {
                 swipeable.close();

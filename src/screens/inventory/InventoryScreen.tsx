@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { ingredients } from '../../catalog';
 import {
   INGREDIENT_CATEGORIES,
@@ -15,11 +14,11 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { keyboardScrollProps, Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { getIngredientAvailability, isIngredientAvailable } from '../../domain/inventory';
 import { searchIngredients } from '../../domain/search';
-import { useAppState, useAppStore } from '../../hooks/useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 import { InventoryRow } from './InventoryRow';
+import { InventorySummary } from './InventorySummary';
 
 const nameCollator = new Intl.Collator('en');
 
@@ -33,23 +32,10 @@ const SORTED_INGREDIENTS = ingredients
       nameCollator.compare(first.name, second.name),
   );
 
-function useInventoryCounts(): { tickedCount: number; coveredCount: number } {
-  return useAppState(
-    useShallow(({ inventory }) => {
-      const available = SORTED_INGREDIENTS.filter(({ id }) => isIngredientAvailable(id, inventory));
-      const ticked = available.filter(
-        ({ id }) => getIngredientAvailability(id, inventory).isTicked,
-      );
-      return { tickedCount: ticked.length, coveredCount: available.length - ticked.length };
-    }),
-  );
-}
-
 export function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, tabBarClearance } = useScreenLayout();
+  const { tabBarClearance } = useScreenLayout();
   const { state } = useAppStore();
-  const counts = useInventoryCounts();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<IngredientCategory | null>(null);
   // Fixed when "In stock" is selected, so that a row unticked by mistake stays in view.
@@ -83,10 +69,7 @@ export function InventoryScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader
-        title={t('common.tabs.Inventory')}
-        summary={t(isCompact ? 'inventory.shortSummary' : 'inventory.summary', counts)}
-      >
+      <TabHeader title={t('common.tabs.Inventory')} accessory={<InventorySummary />}>
         <SearchField
           placeholder={t('inventory.searchPlaceholder')}
           query={query}

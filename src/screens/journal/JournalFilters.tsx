@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRecipe } from '../../catalog';
 import type { Recipe } from '../../catalog/types';
@@ -8,7 +8,7 @@ import { JOURNAL_KINDS } from '../../domain/records';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { RecipePickerSheet } from '../shared/RecipePickerSheet';
 
-export function JournalFilters(): ReactElement {
+export const JournalFilters = memo(function JournalFilters(): ReactElement {
   const { t } = useTranslation();
   const { state, actions } = useAppStore();
   const { changeJournalFilter } = actions;
@@ -64,4 +64,4 @@ export function JournalFilters(): ReactElement {
       )}
     </>
   );
-}
+});

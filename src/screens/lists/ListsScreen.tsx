@@ -28,7 +28,7 @@ export function ListsScreen(): ReactElement {
     <Screen>
       <TabHeader
         title={t('common.tabs.Lists')}
-        action={
+        accessory={
           lists.length > 0 && (
             <AppButton
               isSmall
