@@ -42,7 +42,7 @@ function deferLongTimers() {
   }) as typeof window.setTimeout;
 }
 
-export async function expireToasts({ page }: Device) {
+async function expireToasts({ page }: Device) {
   await page.evaluate(() => window.dispatchEvent(new Event('expireToasts')));
 }
 
