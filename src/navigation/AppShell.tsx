@@ -1,18 +1,16 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { PaperProvider, ThemeProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '../components/Overlay';
 import { Toast, ToastHost } from '../components/Toast';
 import { useActions, useAppState, useAppStore } from '../hooks/useAppStore';
 import { FailureScreen } from '../screens/failure/FailureScreen';
-import { AppThemeContext, themesByScheme } from '../theme/appTheme';
+import { themesByScheme } from '../theme/appTheme';
+import { AppThemeProvider } from '../theme/AppThemeProvider';
 import { fontAssets } from '../theme/fontAssets';
-import { buildPaperTheme } from '../theme/libraryThemes';
 import { RootNavigator } from './RootNavigator';
 
 /** Keeps the splash screen up until fonts and stored data are read, then shows the themed app. */
@@ -22,11 +20,6 @@ export function AppShell(): ReactElement | null {
   const themePreference = useAppState((state) => state.settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themesByScheme[themePreference === 'system' ? systemScheme : themePreference];
-  const isMotionReduced = useReducedMotion();
-  const paperTheme = useMemo(
-    () => buildPaperTheme(theme, isMotionReduced),
-    [theme, isMotionReduced],
-  );
   const [hasFonts, fontError] = useFonts(fontAssets);
   const isLoading = loadStatus === 'loading' || (!hasFonts && !fontError);
 
@@ -38,30 +31,25 @@ export function AppShell(): ReactElement | null {
   if (isLoading) return null;
 
   return (
-    <AppThemeContext value={theme}>
-      <PaperProvider theme={paperTheme}>
-        {/* PaperProvider resets a custom theme's animation scale, which carries Reduce Motion. */}
-        <ThemeProvider theme={paperTheme}>
-          <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-          <ErrorBoundary
-            fallbackRender={({ resetErrorBoundary }) => (
-              <FailureScreen cause="crash" onRetry={() => resetErrorBoundary()} />
-            )}
-          >
-            <OverlayHost>
-              {loadStatus === 'failed' ? (
-                <FailureScreen cause="storage" onRetry={actions.startApp} />
-              ) : (
-                <RootNavigator />
-              )}
-            </OverlayHost>
-            <ToastHost>
-              <CurrentToast />
-            </ToastHost>
-          </ErrorBoundary>
-        </ThemeProvider>
-      </PaperProvider>
-    </AppThemeContext>
+    <AppThemeProvider theme={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <FailureScreen cause="crash" onRetry={() => resetErrorBoundary()} />
+        )}
+      >
+        <OverlayHost>
+          {loadStatus === 'failed' ? (
+            <FailureScreen cause="storage" onRetry={actions.startApp} />
+          ) : (
+            <RootNavigator />
+          )}
+        </OverlayHost>
+        <ToastHost>
+          <CurrentToast />
+        </ToastHost>
+      </ErrorBoundary>
+    </AppThemeProvider>
   );
 }
 

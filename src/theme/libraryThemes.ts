@@ -1,12 +1,16 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import type { AppTheme } from './appTheme';
 import { fontFamilies } from './typography';
 
-export function buildPaperTheme({ scheme, colors }: AppTheme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+export function buildPaperTheme(
+  { scheme, colors }: AppTheme,
+  baseTheme: MD3Theme,
+  isMotionReduced: boolean,
+): MD3Theme {
   return {
     ...baseTheme,
+    dark: scheme === 'dark',
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: {
       ...baseTheme.fonts,
