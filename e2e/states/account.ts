@@ -2,7 +2,7 @@ import type { Device } from '../support/device';
 import { EMAIL, mockError, mockResponse, mockSync } from './mockApi';
 import { LAUNCH_TIME, type Scenario } from './scenario';
 
-const LONG_EMAIL = 'wilhelmina.featherstonehaugh-cholmondeley@boathouse-catering.example.com';
+const LONG_EMAIL = 'private-events-and-seasonal-menus.bar-team@boathouse-catering.example.com';
 const RESEND_DELAY_MS = 5 * 60_000;
 const REQUEST_CODE_PATH = '/auth/request-code';
 const VERIFY_CODE_PATH = '/auth/verify-code';

@@ -2,7 +2,7 @@ import { buildRecipeList } from '../../test/builders/records';
 import { scrollToTop, swipeLeft } from '../support/gestures';
 import { DEMO_RECORDS, type Scenario } from './scenario';
 
-const LONGEST_NAME = 'Grandmother Wilhelmina’s ninetieth birthday at the boathouse';
+const LONGEST_NAME = 'The great midsummer regatta supper, served at the boathouses';
 
 const longestList = buildRecipeList({
   name: LONGEST_NAME,
