@@ -1,9 +1,8 @@
 import { buildJournalEntry } from '../../test/builders/records';
 import { expect, test } from '../support/fixtures';
 import { openRecipe } from '../support/flows';
-import { pressSwipeAction } from '../support/gestures';
 
-test('deleting one of two likes with a swipe leaves one', async ({ device }) => {
+test('deleting one of two likes leaves one', async ({ device }) => {
   await device.launchApp();
   await openRecipe(device, 'Bumbo');
   await device.pressButtons('Like, 0 so far', 'Like, 1 so far', 'Back');
@@ -11,7 +10,8 @@ test('deleting one of two likes with a swipe leaves one', async ({ device }) => 
   const likes = device.getButton('Bumbo');
   await expect(likes).toHaveCount(2);
 
-  await pressSwipeAction(likes.first(), 'Delete');
+  await likes.first().click();
+  await device.pressButtons('Delete');
 
   await expect(likes).toHaveCount(1);
   await device.restartApp();

@@ -1,7 +1,7 @@
 import { buildJournalEntry, generateUuid } from '../../test/builders/records';
 import { expect } from '../support/fixtures';
 import { attachPhoto, openRecipe } from '../support/flows';
-import { scrollToTop, swipeLeft } from '../support/gestures';
+import { scrollToTop } from '../support/gestures';
 import { DEMO_RECORDS, LAUNCH_TIME, type Scenario } from './scenario';
 
 const LONGEST_TEXT = 'Steeped the peels overnight and strained them twice. '
@@ -56,11 +56,6 @@ export const journalScenarios: Scenario[] = [
         name: 'journal-deleted-toast',
         text: 'Entry deleted',
         enter: (device) => device.pressButtons('Delete'),
-      },
-      {
-        name: 'journal-swipe',
-        text: 'Office party',
-        enter: (device) => swipeLeft(device.getButton(/^Fish-House Punch, Comment/)),
       },
     ],
   },

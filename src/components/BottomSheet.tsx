@@ -159,7 +159,7 @@ const useStyles = createStylesHook((colors) =>
       paddingLeft: spacing.screenMargin,
       paddingRight: 8,
     },
-    title: { flex: 1, paddingVertical: 6 },
+    title: { flex: 1, marginVertical: 6 },
     body: { paddingHorizontal: spacing.screenMargin, paddingTop: 4, paddingBottom: 8 },
     footer: { paddingHorizontal: spacing.screenMargin, paddingTop: 10 },
   }),

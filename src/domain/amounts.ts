@@ -9,8 +9,7 @@ export interface Amount {
   unit: DisplayUnit;
 }
 
-/** The units in which a bowl is measured. */
-export const BULK_UNITS = { us: 'qt', metric: 'l' } as const;
+/** A quart or a liter: the units in which a bowl is measured. */
 export const ML_PER_BULK_UNIT: Record<UnitSystem, number> = {
   us: ML_PER_UNIT.cup * 4,
   metric: 1000,

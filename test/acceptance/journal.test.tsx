@@ -3,9 +3,10 @@ import type { JournalEntry } from '../../src/domain/records';
 import { formatShortDate } from '../../src/i18n/formatDates';
 import { EDIT_DEBOUNCE_MS } from '../../src/sync/syncSession';
 import { buildEntry, GLOGG, SIBLING_RECIPE_ID } from '../app/fixtures';
-import { layOutList, pressSwipeAction } from '../app/nativeControls';
+import { layOutList } from '../app/nativeControls';
 import { advanceClock, renderApp } from '../app/renderApp';
 import {
+  deleteEntry,
   getButton,
   getButtonLabels,
   getHeading,
@@ -97,7 +98,7 @@ describe('Journal', () => {
 
   test('Undo restores a deleted entry', async () => {
     await renderJournal(buildEntry({ text: 'Too sweet' }));
-    await pressSwipeAction('Delete');
+    await deleteEntry(/Too sweet$/);
     expect(getHeading('Your journal is empty')).toBeVisible();
 
     await pressButton('Undo');
@@ -110,7 +111,7 @@ describe('Journal', () => {
     await signIn(device);
     device.syncApi.failure = { kind: 'unreachable' };
     await openTab('Journal');
-    await pressSwipeAction('Delete');
+    await deleteEntry(/Too sweet$/);
 
     await advanceClock(device, EDIT_DEBOUNCE_MS);
     await pressButton('Undo');

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { SyncApiError } from '../../src/sync/syncApi';
 import { readStoredRecords } from '../app/fakeDevice';
 import { buildEntry, PHOTO_ID } from '../app/fixtures';
-import { pressSwipeAction } from '../app/nativeControls';
 import { advanceClock, renderApp, restartApp } from '../app/renderApp';
 import {
+  deleteEntry,
   getButton,
   getHeading,
   goBack,
@@ -98,7 +98,7 @@ describe('a journal photo', () => {
   test('returns with its entry on Undo', async () => {
     await savePhotoComment();
     await openTab('Journal');
-    await pressSwipeAction('Delete');
+    await deleteEntry(/, Comment · /);
     await pressButton('Undo');
     expect(getButton('Open the photo')).toBeVisible();
   });

@@ -7,9 +7,10 @@ import {
   readStoredRecords,
 } from '../app/fakeDevice';
 import { buildEntry, buildTicks, BUMBO, GLOGG, SIBLING_RECIPE_ID } from '../app/fixtures';
-import { dragListItem, pressSwipeAction } from '../app/nativeControls';
+import { dragListItem } from '../app/nativeControls';
 import { renderApp, restartApp } from '../app/renderApp';
 import {
+  deleteEntry,
   createList,
   findIngredientCheckbox,
   findRecipeCard,
@@ -120,7 +121,8 @@ describe('a full disk', () => {
   test('keeps an entry whose deletion failed, and offers no Undo', async () => {
     await renderWithFullDisk({ records: [buildEntry({ text: 'Too sweet' })] });
     await openTab('Journal');
-    await pressSwipeAction('Delete');
+    await deleteEntry(/Too sweet$/);
+    await pressButton('Back');
 
     expect(getButton(/Too sweet$/)).toBeVisible();
     expect(queryButton('Undo')).not.toBeOnTheScreen();

@@ -123,3 +123,9 @@ export async function createList(name: string) {
   await typeText('List name', name);
   await pressButton('Create');
 }
+
+/** Deletes a comment or a "made" entry through its form. */
+export async function deleteEntry(rowLabel: Name) {
+  await pressButton(rowLabel);
+  await pressButton('Delete entry');
+}

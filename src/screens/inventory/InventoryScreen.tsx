@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ingredients } from '../../catalog';
@@ -42,7 +42,7 @@ export function InventoryScreen(): ReactElement {
   const [stockedIds, setStockedIds] = useState<ReadonlySet<string> | null>(null);
   const listRef = useRef<FlatList<Ingredient>>(null);
 
-  const visibleIngredients = useMemo(() => {
+  const matchingIngredients = useMemo(() => {
     const matches = new Set(searchIngredients(query));
     return SORTED_INGREDIENTS.filter(
       (ingredient) =>
@@ -51,6 +51,7 @@ export function InventoryScreen(): ReactElement {
         (stockedIds === null || stockedIds.has(ingredient.id)),
     );
   }, [query, category, stockedIds]);
+  const visibleIngredients = useDeferredValue(matchingIngredients);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -97,7 +98,7 @@ export function InventoryScreen(): ReactElement {
         ref={listRef}
         data={visibleIngredients}
         initialNumToRender={14}
-        windowSize={7}
+        windowSize={5}
         renderItem={({ item, index }) => (
           <InventoryRow
             ingredient={item}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { recipes } from '../../catalog';
@@ -25,7 +25,8 @@ export function JournalScreen(): ReactElement {
   const { tabBarClearance } = useScreenLayout();
   const { changeJournalFilter } = useActions();
   const allItems = useAppState((state) => state.journalItems);
-  const filter = useAppState((state) => state.journalFilter);
+  // The field or chip responds first, and the rows follow in a background render.
+  const filter = useDeferredValue(useAppState((state) => state.journalFilter));
   const madeCount = useAppState((state) => state.madeRecipeIds.size);
   const currentTime = useCurrentTime(ONE_MINUTE_MS);
   const items = useMemo(() => filterJournalItems(allItems, filter), [allItems, filter]);

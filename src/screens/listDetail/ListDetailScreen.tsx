@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { AppButton } from '../../components/AppButton';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { layoutStyles } from '../../components/layoutStyles';
 import { RoundButton } from '../../components/RoundButton';
@@ -72,6 +73,7 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
         data={items}
         keyExtractor={({ recipe }) => recipe.id}
         panGesture={panGesture}
+        initialNumToRender={6}
         shouldUpdateActiveItem
         onReorder={({ from, to }) => moveItem(from, to)}
         renderItem={({ item, index }) => (
@@ -118,7 +120,9 @@ function ListDetail({ list }: { list: RecipeList }): ReactElement {
                   style={layoutStyles.grow}
                 />
               </View>
-              <Timeline items={items} />
+              <Deferred>
+                <Timeline items={items} />
+              </Deferred>
             </View>
           ) : null
         }

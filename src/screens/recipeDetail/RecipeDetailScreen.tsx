@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRecipe } from '../../catalog';
+import { Deferred } from '../../components/Deferred';
 import { layoutStyles } from '../../components/layoutStyles';
 import { RecipeImage } from '../../components/RecipeImage';
 import { Screen } from '../../components/Screen';
@@ -73,7 +74,7 @@ function OneColumnLayout({ recipe, servings, children }: LayoutProps): ReactElem
         <RecipeImage recipeId={recipe.id} style={[styles.hero, { height: heroHeight }]} />
         <View style={[layoutStyles.content, styles.scrollContent]}>
           <RecipeOverview recipe={recipe} servings={servings} />
-          {children}
+          <Deferred>{children}</Deferred>
         </View>
       </ScrollView>
       <RecipeFooter recipe={recipe} servings={servings} />

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TEMPERATURES } from '../../catalog/types';
 import { ChipRow, ToggleChip } from '../../components/Chip';
 import { layoutStyles } from '../../components/layoutStyles';
+import type { RecipeFilters } from '../../domain/recipeFilters';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { TEMPERATURE_TAGS } from '../shared/temperatureTags';
 
@@ -33,7 +34,7 @@ export function CriterionChip({ criterion }: { criterion: BooleanCriterion }): R
   );
 }
 
-export function QuickFilters(): ReactElement {
+export const QuickFilters = memo(function QuickFilters(): ReactElement {
   const { t } = useTranslation();
   const { changeRecipeFilters } = useActions();
   const selectedTemperature = useAppState((state) => state.recipeFilters.temperature);
@@ -57,24 +58,29 @@ export function QuickFilters(): ReactElement {
       <CriterionChip criterion="readyWithinHourOnly" />
     </ChipRow>
   );
+});
+
+type ListCriterion = 'centuries' | 'baseSpirits' | 'strengths' | 'avoidedAllergens';
+
+interface MultipleChoiceChipsProps<Criterion extends ListCriterion> {
+  criterion: Criterion;
+  values: readonly RecipeFilters[Criterion][number][];
+  getLabel: (value: RecipeFilters[Criterion][number]) => string;
 }
 
-interface MultipleChoiceChipsProps<Value> {
-  values: readonly Value[];
-  selectedValues: readonly Value[];
-  getLabel: (value: Value) => string;
-  onChange: (selectedValues: Value[]) => void;
-}
-
-export function MultipleChoiceChips<Value extends string | number>({
+export function MultipleChoiceChips<Criterion extends ListCriterion>({
+  criterion,
   values,
-  selectedValues,
   getLabel,
-  onChange,
-}: MultipleChoiceChipsProps<Value>): ReactElement {
-  function toggleValue(value: Value): void {
+}: MultipleChoiceChipsProps<Criterion>): ReactElement {
+  const { changeRecipeFilters } = useActions();
+  const selectedValues: readonly unknown[] = useAppState((state) => state.recipeFilters[criterion]);
+
+  function toggleValue(value: unknown): void {
     const otherValues = selectedValues.filter((selectedValue) => selectedValue !== value);
-    onChange(selectedValues.includes(value) ? otherValues : [...otherValues, value]);
+    changeRecipeFilters({
+      [criterion]: selectedValues.includes(value) ? otherValues : [...otherValues, value],
+    });
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { recipes } from '../../catalog';
@@ -6,6 +6,7 @@ import { ALLERGENS, BASE_SPIRITS, CENTURIES, TEMPERATURES } from '../../catalog/
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
+import { Deferred } from '../../components/Deferred';
 import { layoutStyles } from '../../components/layoutStyles';
 import { OptionPicker } from '../../components/OptionPicker';
 import { Section } from '../../components/Section';
@@ -30,9 +31,7 @@ interface FilterSheetProps {
 
 export function FilterSheet({ matchCount, onDismiss }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { changeRecipeFilters, setRecipeSortOrder } = useActions();
-  const filters = useAppState((state) => state.recipeFilters);
-  const sortOrder = useAppState((state) => state.recipeSortOrder);
+  const { changeRecipeFilters } = useActions();
 
   return (
     <BottomSheet
@@ -50,6 +49,20 @@ export function FilterSheet({ matchCount, onDismiss }: FilterSheetProps): ReactE
         <AppButton label={t('recipes.filters.show', { count: matchCount })} onPress={onDismiss} />
       }
     >
+      <FilterControls />
+    </BottomSheet>
+  );
+}
+
+/** Each control selects its own criterion, so that a new count does not render them all. */
+const FilterControls = memo(function FilterControls(): ReactElement {
+  const { t } = useTranslation();
+  const { changeRecipeFilters, setRecipeSortOrder } = useActions();
+  const sortOrder = useAppState((state) => state.recipeSortOrder);
+  const temperature = useAppState((state) => state.recipeFilters.temperature);
+  const selectedMissingCount = useAppState((state) => state.recipeFilters.maxMissingCount);
+  return (
+    <>
       <Section label={t('recipes.filters.sortBy')}>
         <SegmentedControl
           label={t('recipes.filters.sortBy')}
@@ -64,17 +77,15 @@ export function FilterSheet({ matchCount, onDismiss }: FilterSheetProps): ReactE
       <Section label={t('recipes.filters.century')}>
         <MultipleChoiceChips
           values={CENTURIES}
-          selectedValues={filters.centuries}
+          criterion="centuries"
           getLabel={(century) => t(`recipes.ordinals.${century}`)}
-          onChange={(centuries) => changeRecipeFilters({ centuries })}
         />
       </Section>
       <Section label={t('recipes.filters.baseSpirit')}>
         <MultipleChoiceChips
           values={USED_BASE_SPIRITS}
-          selectedValues={filters.baseSpirits}
+          criterion="baseSpirits"
           getLabel={(spirit) => t(`recipes.baseSpirits.${spirit}`)}
-          onChange={(baseSpirits) => changeRecipeFilters({ baseSpirits })}
         />
       </Section>
       <Section label={t('recipes.filters.serves')}>
@@ -87,7 +98,7 @@ export function FilterSheet({ matchCount, onDismiss }: FilterSheetProps): ReactE
             value,
             label: t(`recipes.temperatures.${value}`),
           }))}
-          selectedValue={filters.temperature ?? 'any'}
+          selectedValue={temperature ?? 'any'}
           onSelect={(value) => changeRecipeFilters({ temperature: value === 'any' ? null : value })}
         />
       </Section>
@@ -98,41 +109,41 @@ export function FilterSheet({ matchCount, onDismiss }: FilterSheetProps): ReactE
             value,
             label: value?.toString() ?? t('recipes.filters.any'),
           }))}
-          selectedValue={filters.maxMissingCount}
+          selectedValue={selectedMissingCount}
           onSelect={(maxMissingCount) => changeRecipeFilters({ maxMissingCount })}
         />
       </Section>
-      <Section label={t('recipes.filters.only')}>
-        <View style={layoutStyles.chipGrid}>
-          <CriterionChip criterion="makeableOnly" />
-          <CriterionChip criterion="favoriteOnly" />
-          <CriterionChip criterion="flaggedOnly" />
-          <CriterionChip criterion="notYetMadeOnly" />
-          <CriterionChip criterion="readyWithinHourOnly" />
-        </View>
-      </Section>
-      <Section label={t('recipes.filters.strength')}>
-        <MultipleChoiceChips
-          values={STRENGTHS}
-          selectedValues={filters.strengths}
-          getLabel={(strength) => t(`recipes.strengths.${strength}`)}
-          onChange={(strengths) => changeRecipeFilters({ strengths })}
-        />
-        <AppText variant="caption" tone="neutral">
-          {t('recipes.filters.strengthHint', { percent: MIN_STRONG_ABV_PERCENT })}
-        </AppText>
-      </Section>
-      <Section label={t('recipes.filters.avoid')}>
-        <MultipleChoiceChips
-          values={ALLERGENS}
-          selectedValues={filters.avoidedAllergens}
-          getLabel={(allergen) => t(`recipes.allergens.${allergen}`)}
-          onChange={(avoidedAllergens) => changeRecipeFilters({ avoidedAllergens })}
-        />
-        <AppText variant="caption" tone="neutral">
-          {t('recipes.filters.allergenHint')}
-        </AppText>
-      </Section>
-    </BottomSheet>
+      <Deferred>
+        <Section label={t('recipes.filters.only')}>
+          <View style={layoutStyles.chipGrid}>
+            <CriterionChip criterion="makeableOnly" />
+            <CriterionChip criterion="favoriteOnly" />
+            <CriterionChip criterion="flaggedOnly" />
+            <CriterionChip criterion="notYetMadeOnly" />
+            <CriterionChip criterion="readyWithinHourOnly" />
+          </View>
+        </Section>
+        <Section label={t('recipes.filters.strength')}>
+          <MultipleChoiceChips
+            values={STRENGTHS}
+            criterion="strengths"
+            getLabel={(strength) => t(`recipes.strengths.${strength}`)}
+          />
+          <AppText variant="caption" tone="neutral">
+            {t('recipes.filters.strengthHint', { percent: MIN_STRONG_ABV_PERCENT })}
+          </AppText>
+        </Section>
+        <Section label={t('recipes.filters.avoid')}>
+          <MultipleChoiceChips
+            values={ALLERGENS}
+            criterion="avoidedAllergens"
+            getLabel={(allergen) => t(`recipes.allergens.${allergen}`)}
+          />
+          <AppText variant="caption" tone="neutral">
+            {t('recipes.filters.allergenHint')}
+          </AppText>
+        </Section>
+      </Deferred>
+    </>
   );
-}
+});

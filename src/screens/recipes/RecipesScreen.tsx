@@ -1,64 +1,33 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type FlatList } from 'react-native';
-import { CENTURIES } from '../../catalog/types';
-import { EmptyState } from '../../components/EmptyState';
+import { View } from 'react-native';
 import { layoutStyles } from '../../components/layoutStyles';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { countActiveFilters, DEFAULT_RECIPE_FILTERS } from '../../domain/recipeFilters';
+import { countActiveFilters } from '../../domain/recipeFilters';
 import { useActions, useAppState } from '../../hooks/useAppStore';
 import { useMatchingRecipes } from '../../hooks/useMatchingRecipes';
-import { formatCentury } from '../../i18n/formatRecipes';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import {
-  RecipeSectionList,
-  type RecipeGridRow,
-  type RecipeSection,
-} from '../shared/RecipeSectionList';
 import { QuickFilters } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
-
-const DETAILS_BY_SORT_ORDER = {
-  year: 'spirits',
-  name: 'spirits',
-  strength: 'strength',
-  fewestMissing: 'missing',
-} as const;
+import { RecipeResults } from './RecipeResults';
 
 export function RecipesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { gridColumnCount, tabBarClearance } = useScreenLayout();
-  const { setRecipeQuery, changeRecipeFilters } = useActions();
+  const { gridColumnCount } = useScreenLayout();
+  const { setRecipeQuery } = useActions();
   const query = useAppState((state) => state.recipeQuery);
   const filters = useAppState((state) => state.recipeFilters);
   const sortOrder = useAppState((state) => state.recipeSortOrder);
   const recipes = useMatchingRecipes();
+  // The field or chip responds first, and the rows follow in a background render.
+  const results = useDeferredValue(
+    useMemo(() => ({ recipes, query, filters, sortOrder }), [recipes, query, filters, sortOrder]),
+  );
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const listRef = useRef<FlatList<RecipeGridRow>>(null);
   const filterCount = countActiveFilters(filters);
-
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters, sortOrder]);
-
-  function buildSections(): RecipeSection[] {
-    if (sortOrder !== 'year') return [{ label: t(`recipes.sortedBy.${sortOrder}`), recipes }];
-    if (query.trim() !== '') return [{ label: t('recipes.bestMatches'), recipes }];
-    return CENTURIES.map((eraCentury) => ({
-      label: formatCentury(t, { eraCentury }),
-      recipes: recipes.filter((recipe) => recipe.eraCentury === eraCentury),
-    }));
-  }
-
-  function showAllRecipes(): void {
-    setRecipeQuery('');
-    changeRecipeFilters(DEFAULT_RECIPE_FILTERS);
-  }
 
   return (
     <Screen>
@@ -86,22 +55,7 @@ export function RecipesScreen(): ReactElement {
         </View>
         <QuickFilters />
       </TabHeader>
-      <RecipeSectionList
-        ref={listRef}
-        sections={buildSections()}
-        columnCount={gridColumnCount}
-        bottomClearance={tabBarClearance}
-        detail={DETAILS_BY_SORT_ORDER[sortOrder]}
-        emptyState={
-          <EmptyState
-            scene="search"
-            title={t('recipes.noResults.title')}
-            message={t(filterCount > 0 ? 'recipes.noResults.filtered' : 'recipes.noResults.search')}
-            actionLabel={t('recipes.noResults.action')}
-            onAction={showAllRecipes}
-          />
-        }
-      />
+      <RecipeResults {...results} />
       {isFilterSheetOpen && (
         <FilterSheet matchCount={recipes.length} onDismiss={() => setIsFilterSheetOpen(false)} />
       )}

@@ -7,7 +7,6 @@ import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { layoutStyles } from '../../components/layoutStyles';
-import { SwipeableRow } from '../../components/SwipeableRow';
 import { isEditableEntry, type JournalItem } from '../../domain/journal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -48,7 +47,6 @@ export const JournalEntryCard = memo(function JournalEntryCard({
     !isOnRecipe && !entry.occurredAt && formatTimeOfDay(time),
     entry.servings && t('journal.served', { count: entry.servings }),
   );
-  const deleteAction = { label: t('common.delete'), onPress: () => deleteEntry(entry) };
   const openRecipeAction = {
     icon: 'book-outline',
     label: t('journal.openRecipe'),
@@ -61,7 +59,7 @@ export const JournalEntryCard = memo(function JournalEntryCard({
   }
 
   return (
-    <SwipeableRow actions={[{ ...deleteAction, icon: 'trash', fill: 'danger' }]}>
+    <>
       <View style={cardStyles.surface}>
         <AppPressable
           aria-label={[title, details, entry.text].filter(Boolean).join(', ')}
@@ -92,12 +90,17 @@ export const JournalEntryCard = memo(function JournalEntryCard({
           title={joinDetails(kindLabel, recipe.name)}
           actions={[
             ...(isOnRecipe ? [] : [openRecipeAction]),
-            { ...deleteAction, icon: 'trash-outline', tone: 'danger' },
+            {
+              icon: 'trash-outline',
+              label: t('common.delete'),
+              tone: 'danger',
+              onPress: () => deleteEntry(entry),
+            },
           ]}
           onDismiss={() => setIsMenuOpen(false)}
         />
       )}
-    </SwipeableRow>
+    </>
   );
 });
 

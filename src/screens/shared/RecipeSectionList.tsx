@@ -74,7 +74,7 @@ export function RecipeSectionList({
       keyExtractor={(row) => row.recipes[0]?.id ?? ''}
       renderItem={renderRow}
       initialNumToRender={isGrid ? 4 : 8}
-      windowSize={7}
+      windowSize={5}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       contentContainerStyle={[

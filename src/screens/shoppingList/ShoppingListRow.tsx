@@ -1,30 +1,34 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { layoutStyles } from '../../components/layoutStyles';
-import type { ShoppingRow } from '../../domain/shoppingList';
-import { useActions, useAppState } from '../../hooks/useAppStore';
-import { formatShoppingRow } from '../../i18n/formatQuantities';
+import { useActions } from '../../hooks/useAppStore';
+import type { QuantityText } from '../../i18n/formatQuantities';
 
-interface ShoppingListRowProps {
-  row: ShoppingRow;
+/** Primitives only, so that a tick renders just the rows whose text changed. */
+interface ShoppingListRowProps extends QuantityText {
+  ingredientId: string;
+  /** One note a line. */
+  noteText: string;
   isOwned: boolean;
 }
 
 /** The row's checkbox is the ingredient's tick in Inventory. */
-export function ShoppingListRow({ row, isOwned }: ShoppingListRowProps): ReactElement {
-  const { t } = useTranslation();
+export const ShoppingListRow = memo(function ShoppingListRow({
+  ingredientId,
+  name,
+  amount,
+  detail,
+  noteText,
+  isOwned,
+}: ShoppingListRowProps): ReactElement {
   const { setIngredientOwned } = useActions();
-  const units = useAppState((state) => state.settings.units);
-  const { name, amount, detail, notes } = formatShoppingRow(t, row, units);
-
   return (
     <CheckboxRow
-      label={[name, amount, detail, ...notes].filter(Boolean).join(', ')}
+      label={[name, amount, detail, noteText].filter(Boolean).join(', ')}
       isChecked={isOwned}
-      onPress={() => setIngredientOwned(row.ingredient.id, !isOwned)}
+      onPress={() => setIngredientOwned(ingredientId, !isOwned)}
     >
       <View style={layoutStyles.fill}>
         <View style={layoutStyles.topAlignedRow}>
@@ -38,14 +42,14 @@ export function ShoppingListRow({ row, isOwned }: ShoppingListRowProps): ReactEl
             {detail}
           </AppText>
         )}
-        {notes.map((note) => (
-          <AppText key={note} variant="caption" tone="neutral">
-            {note}
+        {noteText !== '' && (
+          <AppText variant="caption" tone="neutral">
+            {noteText}
           </AppText>
-        ))}
+        )}
       </View>
     </CheckboxRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ amount: { maxWidth: '50%', textAlign: 'right' } });

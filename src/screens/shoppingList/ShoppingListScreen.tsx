@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRecipe } from '../../catalog';
 import { Callout } from '../../components/Callout';
@@ -10,13 +10,17 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { buildShoppingListText } from '../../documents/sharedText';
 import { getMenuItems, getTotalServings, type MenuItem } from '../../domain/menu';
-import { buildShoppingList } from '../../domain/shoppingList';
+import { buildShoppingList, type ShoppingRow } from '../../domain/shoppingList';
 import { useAppState } from '../../hooks/useAppStore';
 import { useShare } from '../../hooks/useShare';
+import { formatShoppingRow } from '../../i18n/formatQuantities';
 import { joinDetails } from '../../i18n/joinText';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissingListScreen } from '../shared/MissingListScreen';
 import { ShoppingListRow } from './ShoppingListRow';
+
+/** Rows of each section in the first render. The rest follow in a background render. */
+const INITIAL_ROW_COUNT = 5;
 
 export function ShoppingListScreen({
   route: { params },
@@ -45,6 +49,21 @@ function ShoppingList({ title, items }: ShoppingListProps): ReactElement {
   const inventory = useAppState((state) => state.inventory);
   const unitSystem = useAppState((state) => state.settings.units);
   const shoppingList = useMemo(() => buildShoppingList(items, inventory), [items, inventory]);
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+
+  function renderRow(row: ShoppingRow, isOwned: boolean): ReactElement {
+    const { id } = row.ingredient;
+    const { notes, ...text } = formatShoppingRow(t, row, unitSystem);
+    return (
+      <ShoppingListRow
+        key={id}
+        {...text}
+        ingredientId={id}
+        noteText={notes.join('\n')}
+        isOwned={isOwned}
+      />
+    );
+  }
 
   function shareAsText(): Promise<void> {
     return runShareTask((sharing) =>
@@ -75,13 +94,9 @@ function ShoppingList({ title, items }: ShoppingListProps): ReactElement {
             shoppingList[section].length > 0 && (
               <Section key={section} label={t(`lists.shopping.${section}`)}>
                 <RowGroup>
-                  {shoppingList[section].map((row) => (
-                    <ShoppingListRow
-                      key={row.ingredient.id}
-                      row={row}
-                      isOwned={section === 'owned'}
-                    />
-                  ))}
+                  {shoppingList[section]
+                    .slice(0, rowLimit)
+                    .map((row) => renderRow(row, section === 'owned'))}
                 </RowGroup>
               </Section>
             ),
