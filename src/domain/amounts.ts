@@ -51,22 +51,30 @@ export function getLiquidAmount(volumeMl: number, unitSystem: UnitSystem): Amoun
 }
 
 /** Liters, quarts or gallons. Undefined below 1 L or 1 qt. */
-export function findBulkVolume(volumeMl: number, unitSystem: UnitSystem): Amount | undefined {
+export function findBulkVolume(
+  volumeMl: number,
+  unitSystem: UnitSystem,
+  round = roundToStep,
+): Amount | undefined {
   const value = volumeMl / ML_PER_BULK_UNIT[unitSystem];
   if (value < 1 - EPSILON) return undefined;
-  if (unitSystem === 'metric') return { value: roundToStep(value, 0.1), unit: 'l' };
+  if (unitSystem === 'metric') return { value: round(value, 0.1), unit: 'l' };
   return value > MAX_QUARTS
-    ? { value: roundToStep(value / QUARTS_PER_GALLON, 1 / 4), unit: 'gal' }
-    : { value: roundToStep(value, 1 / 4), unit: 'qt' };
+    ? { value: round(value / QUARTS_PER_GALLON, 1 / 4), unit: 'gal' }
+    : { value: round(value, 1 / 4), unit: 'qt' };
 }
 
 /** Kilograms or pounds. Undefined below 1 kg or 1 lb. */
-export function findBulkWeight(grams: number, unitSystem: UnitSystem): Amount | undefined {
+export function findBulkWeight(
+  grams: number,
+  unitSystem: UnitSystem,
+  round = roundToStep,
+): Amount | undefined {
   if (unitSystem === 'metric') {
-    return grams >= 1000 ? { value: roundToStep(grams / 1000, 0.1), unit: 'kg' } : undefined;
+    return grams >= 1000 ? { value: round(grams / 1000, 0.1), unit: 'kg' } : undefined;
   }
   const pounds = grams / GRAMS_PER_POUND;
-  return pounds >= 1 ? { value: roundToStep(pounds, 1 / 4), unit: 'lb' } : undefined;
+  return pounds >= 1 ? { value: round(pounds, 1 / 4), unit: 'lb' } : undefined;
 }
 
 /** The volume of a bowl or a serving, in the largest unit that suits it. */

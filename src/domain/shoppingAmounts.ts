@@ -16,12 +16,11 @@ function roundVolumeUp(volumeMl: number, unit: VolumeUnit, step: number): Amount
   return { value: roundUpToStep(volumeMl / ML_PER_UNIT[unit], step), unit };
 }
 
-function getVolumePurchase(
-  { bottleVolumeMl, gramsPerCup }: Ingredient,
+function getMeasureToBuy(
+  { gramsPerCup }: Ingredient,
   volumeMl: number,
   unitSystem: UnitSystem,
 ): Amount {
-  if (bottleVolumeMl) return { value: roundUpToStep(volumeMl / bottleVolumeMl, 1), unit: 'bottle' };
   if (volumeMl < ML_PER_UNIT.tbsp) return roundVolumeUp(volumeMl, 'tsp', 1 / 4);
   if (!gramsPerCup) {
     const { unit, step } = LIQUID_ROUNDING[unitSystem];
@@ -35,6 +34,18 @@ function getVolumePurchase(
     : roundVolumeUp(volumeMl, 'cup', 1 / 4);
 }
 
+/** Whole bottles, or a large amount in liters, quarts, kilograms or pounds. */
+function findShopAmount(
+  { bottleVolumeMl, gramsPerCup }: Ingredient,
+  volumeMl: number,
+  unitSystem: UnitSystem,
+): Amount | undefined {
+  if (bottleVolumeMl) return { value: roundUpToStep(volumeMl / bottleVolumeMl, 1), unit: 'bottle' };
+  return gramsPerCup
+    ? findBulkWeight(convertToGrams(volumeMl, gramsPerCup), unitSystem, roundUpToStep)
+    : findBulkVolume(volumeMl, unitSystem, roundUpToStep);
+}
+
 /**
  * What to buy, always rounded up: bottles, whole pieces, or a weight or volume. Has two entries
  * when the menu both counts and measures an ingredient that has no volume per piece.
@@ -46,7 +57,10 @@ export function getPurchaseAmounts(total: IngredientTotal, unitSystem: UnitSyste
   const amounts: Amount[] = [];
   if (allPieces > 0) amounts.push({ value: roundUpToStep(allPieces, 1), unit: 'piece' });
   if (volumeMl > 0 && !volumeMlPerPiece) {
-    amounts.push(getVolumePurchase(ingredient, volumeMl, unitSystem));
+    amounts.push(
+      findShopAmount(ingredient, volumeMl, unitSystem) ??
+        getMeasureToBuy(ingredient, volumeMl, unitSystem),
+    );
   }
   return amounts;
 }
@@ -65,14 +79,14 @@ export function getUsedAmounts(total: IngredientTotal, unitSystem: UnitSystem): 
     : [getUsedVolume(total.volumeMl, unitSystem)];
 }
 
-/** The purchase in a second unit: the volume to pour from the bottles, or pounds or liters. */
+/** Under a purchase in a shop's unit, the amount that the recipes measure out of it. */
 export function findPurchaseEquivalent(
   { ingredient, volumeMl }: IngredientTotal,
   unitSystem: UnitSystem,
 ): Amount | undefined {
   if (volumeMl === 0 || ingredient.volumeMlPerPiece) return undefined;
-  if (ingredient.bottleVolumeMl) return getUsedVolume(volumeMl, unitSystem);
+  if (!findShopAmount(ingredient, volumeMl, unitSystem)) return undefined;
   return ingredient.gramsPerCup
-    ? findBulkWeight(convertToGrams(volumeMl, ingredient.gramsPerCup), unitSystem)
-    : findBulkVolume(volumeMl, unitSystem);
+    ? getMeasureToBuy(ingredient, volumeMl, unitSystem)
+    : getUsedVolume(volumeMl, unitSystem);
 }

@@ -110,6 +110,16 @@ describe('buildShoppingList', () => {
     expect(summarizeList([line, line]).toBuy).toEqual(['Eggs: 4 piece']);
   });
 
+  it('buys a large volume in liters, rounded up', () => {
+    expect(summarizeList([buildLine(2310, 'ml', 'whole-milk')]).toBuy).toEqual([
+      'Whole milk: 2.4 l',
+    ]);
+  });
+
+  it('buys a large weight in kilograms, rounded up', () => {
+    expect(summarizeList([buildLine(5.1, 'cup', 'sugar')]).toBuy).toEqual(['Sugar: 1.1 kg']);
+  });
+
   it('leaves out water and ice', () => {
     expect(summarizeList([buildLine(1, 'cup', 'water'), buildLine(1, 'cup', 'ice')])).toEqual({
       toBuy: [],
@@ -118,12 +128,19 @@ describe('buildShoppingList', () => {
   });
 });
 
+const GRAMS_PER_UNIT: Record<string, number> = { g: 1, kg: 1000, lb: 453.6 };
+const ML_PER_SHOP_UNIT: Record<string, number> = { l: 1000, qt: 32 * 29.57, gal: 128 * 29.57 };
+
 /** A common measure of an ingredient and what it covers: grams of sugar, milliliters or pieces. */
 function measureAmount(ingredient: Ingredient, { value, unit }: Amount, bottleVolumeMl: number) {
   const { gramsPerCup, volumeMlPerPiece = 1, sugarGramsPer100Ml = 0 } = ingredient;
-  if (unit === 'g') return value;
+  if (GRAMS_PER_UNIT[unit]) return value * GRAMS_PER_UNIT[unit];
   if (unit === 'piece') return value * volumeMlPerPiece;
-  const volumeMl = value * (unit === 'bottle' ? bottleVolumeMl : ML_PER_UNIT[unit as VolumeUnit]);
+  const volumeMl =
+    value *
+    (unit === 'bottle'
+      ? bottleVolumeMl
+      : (ML_PER_SHOP_UNIT[unit] ?? ML_PER_UNIT[unit as VolumeUnit]));
   if (ingredient.id === 'ingredient:simple-syrup') return (volumeMl * sugarGramsPer100Ml) / 100;
   return gramsPerCup ? (volumeMl / ML_PER_UNIT.cup) * gramsPerCup : volumeMl;
 }
