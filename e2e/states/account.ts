@@ -39,7 +39,7 @@ export const accountScenarios: Scenario[] = [
         text: 'That doesn’t look like',
         async enter(device) {
           await mockResponse(device, REQUEST_CODE_PATH, 422, { detail: [] });
-          await device.fillField('Email', 'maya@');
+          await device.fillField('Email', 'host@');
           await device.pressButtons('Send code');
         },
       },

@@ -35,9 +35,9 @@ export const listScenarios: Scenario[] = [
         name: 'list-empty',
         text: 'Nothing on the menu yet',
         async enter(device) {
-          await device.fillField('List name', 'Garden party');
+          await device.fillField('List name', 'Harvest supper');
           await device.getField('List name').press('Enter');
-          await device.pressButtons('Garden party');
+          await device.pressButtons('Harvest supper');
         },
       },
       {

@@ -6,7 +6,7 @@ import { LAUNCH_TIME } from './scenario';
 
 const serverTime = LAUNCH_TIME.toISOString();
 
-export const EMAIL = 'maya@example.com';
+export const EMAIL = 'host@example.com';
 
 export function buildSignedInStorage(email = EMAIL) {
   const syncState = {
