@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import type { RecipeList } from '../../src/domain/records';
 import { readStoredRecords } from '../app/fakeDevice';
 import { BUMBO, FISH_HOUSE, GLOGG, SIBLING_RECIPE_ID } from '../app/fixtures';
 import { dragListItem, pressSwipeAction } from '../app/nativeControls';
-import { renderApp } from '../app/renderApp';
+import { renderApp, TABLET_WINDOW } from '../app/renderApp';
 import {
   createList,
   getButton,
@@ -113,6 +114,19 @@ describe('the list picker', () => {
     await openList('Party');
 
     expect(getButton('Serves 11, Bumbo')).toBeVisible();
+  });
+
+  test('keeps a typed list name when a rotation changes the layout', async () => {
+    const device = await renderApp();
+    await openRecipe('Bumbo');
+    await pressButton('Add to a list');
+    await pressButton('New list');
+    await typeText('List name', 'Party');
+
+    await act(async () => Dimensions.set({ window: TABLET_WINDOW, screen: TABLET_WINDOW }));
+    await pressButton('Create');
+
+    expect(readStoredRecords(device)).toMatchObject([{ name: 'Party' }]);
   });
 
   test('removes a recipe that the list holds, and never adds it twice', async () => {

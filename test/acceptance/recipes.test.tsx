@@ -189,6 +189,21 @@ describe('Inventory', () => {
     expect(getCheckbox('Nutmeg')).not.toBeChecked();
     expect(getButtonLabels(/^About /)).toEqual(['About Nutmeg']);
   });
+
+  test('"In stock" lists an ingredient that was ticked on another screen', async () => {
+    await renderApp();
+    await openTab('Inventory');
+    await pressCheckbox('In stock');
+    await openRecipe('Bumbo');
+    await pressButton(/ Nutmeg,/);
+    await pressCheckbox('In my inventory');
+    await goBack();
+    await goBack();
+
+    await openTab('Inventory');
+
+    expect(getButtonLabels(/^About /)).toEqual(['About Nutmeg']);
+  });
 });
 
 describe('Buy next', () => {

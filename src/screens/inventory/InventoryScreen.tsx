@@ -15,7 +15,7 @@ import { keyboardScrollProps, Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { searchIngredients } from '../../domain/search';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAppState, useAppStore } from '../../hooks/useAppStore';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 import { InventoryRow } from './InventoryRow';
 import { InventorySummary } from './InventorySummary';
@@ -38,8 +38,10 @@ export function InventoryScreen(): ReactElement {
   const { state } = useAppStore();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<IngredientCategory | null>(null);
-  // Fixed when "In stock" is selected, so that a row unticked by mistake stays in view.
+  // The stock when "In stock" was selected, so that a row unticked by mistake stays in view.
   const [stockedIds, setStockedIds] = useState<ReadonlySet<string> | null>(null);
+  // Selected only under that filter, so that a tick does not otherwise render the screen.
+  const inventory = useAppState((current) => stockedIds && current.inventory);
   const listRef = useRef<FlatList<Ingredient>>(null);
 
   const matchingIngredients = useMemo(() => {
@@ -48,15 +50,15 @@ export function InventoryScreen(): ReactElement {
       (ingredient) =>
         matches.has(ingredient) &&
         (category === null || ingredient.category === category) &&
-        (stockedIds === null || stockedIds.has(ingredient.id)),
+        (stockedIds === null || stockedIds.has(ingredient.id) || inventory?.has(ingredient.id)),
     );
-  }, [query, category, stockedIds]);
+  }, [query, category, stockedIds, inventory]);
   const visibleIngredients = useDeferredValue(matchingIngredients);
 
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [visibleIngredients]);
+  }, [query, category, stockedIds]);
 
   function toggleStockFilter(): void {
     setStockedIds(stockedIds ? null : new Set(state.getState().inventory.keys()));

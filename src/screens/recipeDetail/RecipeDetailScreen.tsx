@@ -16,6 +16,7 @@ import { createStylesHook } from '../../theme/appTheme';
 import { radii, spacing } from '../../theme/metrics';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 import { IngredientsSection } from './IngredientsSection';
+import { ListPicker } from './ListPicker';
 import { MarkButtons } from './MarkButtons';
 import { MethodSection } from './MethodSection';
 import { RecipeFooter } from './RecipeFooter';
@@ -28,6 +29,7 @@ const MAX_HERO_HEIGHT = 380;
 const HEADER_HEIGHT = 60;
 
 interface LayoutProps extends MenuItem {
+  footer: ReactElement;
   /** The sections that follow the overview. */
   children: ReactElement[];
 }
@@ -36,18 +38,37 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
   const recipe = getRecipe(route.params.recipeId);
   const [servings, setServings] = useState(route.params.servings ?? recipe.servings);
   const Layout = useScreenLayout().hasTwoColumns ? TwoColumnLayout : OneColumnLayout;
+  const [isListPickerOpen, setIsListPickerOpen] = useState(false);
+  const footer = (
+    <RecipeFooter
+      recipe={recipe}
+      servings={servings}
+      onAddToList={() => setIsListPickerOpen(true)}
+    />
+  );
+
   return (
-    <Layout recipe={recipe} servings={servings}>
-      <IngredientsSection recipe={recipe} servings={servings} onChangeServings={setServings} />
-      <MethodSection recipe={recipe} />
-      <SourceSection recipe={recipe} />
-      <RecipeJournalSection recipe={recipe} />
-    </Layout>
+    <>
+      <Layout recipe={recipe} servings={servings} footer={footer}>
+        <IngredientsSection recipe={recipe} servings={servings} onChangeServings={setServings} />
+        <MethodSection recipe={recipe} />
+        <SourceSection recipe={recipe} />
+        <RecipeJournalSection recipe={recipe} />
+      </Layout>
+      {/* Outside the layout, which a rotation replaces, so that a typed list name survives. */}
+      {isListPickerOpen && (
+        <ListPicker
+          recipe={recipe}
+          servings={servings}
+          onDismiss={() => setIsListPickerOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
 /** The header floats over the picture, and gains a background and the name once it scrolls away. */
-function OneColumnLayout({ recipe, servings, children }: LayoutProps): ReactElement {
+function OneColumnLayout({ recipe, servings, footer, children }: LayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -77,12 +98,12 @@ function OneColumnLayout({ recipe, servings, children }: LayoutProps): ReactElem
           <Deferred>{children}</Deferred>
         </View>
       </ScrollView>
-      <RecipeFooter recipe={recipe} servings={servings} />
+      {footer}
     </Screen>
   );
 }
 
-function TwoColumnLayout({ recipe, servings, children }: LayoutProps): ReactElement {
+function TwoColumnLayout({ recipe, servings, footer, children }: LayoutProps): ReactElement {
   const styles = useStyles();
   return (
     <Screen>
@@ -95,7 +116,7 @@ function TwoColumnLayout({ recipe, servings, children }: LayoutProps): ReactElem
             <RecipeImage recipeId={recipe.id} style={styles.insetHero} />
             <RecipeOverview recipe={recipe} servings={servings} />
           </ScreenScrollView>
-          <RecipeFooter recipe={recipe} servings={servings} />
+          {footer}
         </View>
         <View style={styles.methodColumn}>
           <ScreenScrollView>

@@ -11,9 +11,12 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppState } from '../../hooks/useAppStore';
 import { useShare } from '../../hooks/useShare';
 import { joinDetails } from '../../i18n/joinText';
-import { ListPicker } from './ListPicker';
 
-export function RecipeFooter({ recipe, servings }: MenuItem): ReactElement {
+interface RecipeFooterProps extends MenuItem {
+  onAddToList: () => void;
+}
+
+export function RecipeFooter({ recipe, servings, onAddToList }: RecipeFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const runShareTask = useShare();
@@ -21,7 +24,7 @@ export function RecipeFooter({ recipe, servings }: MenuItem): ReactElement {
   const isInList = useAppState(({ lists }) =>
     lists.some((list) => list.recipeIds.includes(recipe.id)),
   );
-  const [openSheet, setOpenSheet] = useState<'lists' | 'tools' | null>(null);
+  const [isToolSheetOpen, setIsToolSheetOpen] = useState(false);
   const batch = { recipeId: recipe.id, servings };
 
   return (
@@ -30,25 +33,22 @@ export function RecipeFooter({ recipe, servings }: MenuItem): ReactElement {
         icon={isInList ? 'albums' : 'albums-outline'}
         tone={isInList ? 'success' : undefined}
         label={t('lists.addToList')}
-        onPress={() => setOpenSheet('lists')}
+        onPress={onAddToList}
       />
       <RoundButton
         icon="ellipsis-horizontal"
         label={t('recipes.tools.open')}
-        onPress={() => setOpenSheet('tools')}
+        onPress={() => setIsToolSheetOpen(true)}
       />
       <AppButton
         label={t('journal.madeThis')}
         onPress={() => navigation.navigate('EntryForm', { ...batch, kind: 'made' })}
         style={layoutStyles.fill}
       />
-      {openSheet === 'lists' && (
-        <ListPicker recipe={recipe} servings={servings} onDismiss={() => setOpenSheet(null)} />
-      )}
-      {openSheet === 'tools' && (
+      {isToolSheetOpen && (
         <ActionSheet
           title={joinDetails(recipe.name, t('recipes.inlineServes', { count: servings }))}
-          onDismiss={() => setOpenSheet(null)}
+          onDismiss={() => setIsToolSheetOpen(false)}
           actions={[
             {
               icon: 'list-outline',
