@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { getRecordId, type UserRecord } from '../../src/domain/records';
 import { RECORD_KEY_PREFIX, serializeValue } from '../../src/services/storageFormat';
+import { matchLabel } from '../../test/matchLabel';
 
 /** On Metro's origin, where nothing answers unless a test mocks it. */
 export const MOCK_API_PATH = '/mock-api';
@@ -25,9 +26,8 @@ export interface TestFile {
 type TabName = 'Recipes' | 'Can Make' | 'Inventory' | 'Lists' | 'Journal' | 'Settings';
 
 /** A row's label lists its details after commas, so a string also matches the leading part. */
-function matchLabel(label: string | RegExp): RegExp {
-  if (typeof label !== 'string') return label;
-  return new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
+function toLabelPattern(label: string | RegExp): RegExp {
+  return typeof label === 'string' ? matchLabel(label) : label;
 }
 
 /** One installation of the app, operated by role and label. */
@@ -89,11 +89,11 @@ export class Device {
   }
 
   getButton(label: string | RegExp) {
-    return this.page.getByRole('button', { name: matchLabel(label) });
+    return this.page.getByRole('button', { name: toLabelPattern(label) });
   }
 
   getCheckbox(label: string | RegExp) {
-    return this.page.getByRole('checkbox', { name: matchLabel(label) });
+    return this.page.getByRole('checkbox', { name: toLabelPattern(label) });
   }
 
   getHeading(name: string) {

@@ -20,7 +20,7 @@ export function formatStrength(t: TFunction, recipe: Recipe, unitSystem: UnitSys
     const alcohol = findOptionalAlcohol(recipe);
     return alcohol
       ? t('documents.alcoholFreeWithout', { ingredient: getInlineIngredientName(alcohol) })
-      : t('documents.alcoholFree');
+      : t('recipes.strengths.alcoholFree');
   }
   return joinDetails(
     t('documents.abv', { percent: getRoundedAbvPercent(recipe) }),
@@ -42,7 +42,7 @@ export function formatBatch(
   unitSystem: UnitSystem,
 ): string {
   return joinDetails(
-    t('documents.serves', { count: servings }),
+    t('recipes.serves', { count: servings }),
     formatVolume(t, getScaledVolumeMl(recipe, servings), unitSystem),
     t(`documents.temperature.${recipe.temperature}`),
   );
@@ -50,8 +50,8 @@ export function formatBatch(
 
 export function formatMenuTotals(t: TFunction, items: readonly MenuItem[]): string {
   return joinDetails(
-    t('documents.recipeCount', { count: items.length }),
-    t('documents.servingCount', { count: getTotalServings(items) }),
+    t('lists.recipeCount', { count: items.length }),
+    t('lists.servingCount', { count: getTotalServings(items) }),
   );
 }
 
@@ -73,7 +73,7 @@ export function formatShoppingSections(
   return (['toBuy', 'owned'] as const)
     .filter((section) => shoppingList[section].length > 0)
     .map((section) => ({
-      heading: t(`documents.${section}`),
+      heading: t(`lists.shopping.${section}`),
       isOwned: section === 'owned',
       rows: shoppingList[section].map((row) => {
         const { name, amount, detail, notes } = formatShoppingRow(t, row, unitSystem);

@@ -121,11 +121,11 @@ function renderPurchasePairs(rows: readonly QuantityText[]): Markup[] {
 
 function renderMethod(t: TFunction, { recipe }: MenuItem): Markup {
   const { safetyNote, steps, garnish } = recipe;
-  return html`${safetyNote && html`<p class="safety"><span class="caution">${t('documents.safety')}:</span> ${safetyNote}</p>`}
+  return html`${safetyNote && html`<p class="safety"><span class="caution">${t('recipes.detail.safety')}:</span> ${safetyNote}</p>`}
     <ol>
       ${steps.map((step) => html`<li>${step}</li>`)}
     </ol>
-    ${garnish && html`<p><strong>${t('documents.garnish')}:</strong> ${garnish}</p>`}`;
+    ${garnish && html`<p><strong>${t('recipes.detail.garnish')}:</strong> ${garnish}</p>`}`;
 }
 
 function renderRecipe(
@@ -174,7 +174,7 @@ export function buildPrepSheetPdf(t: TFunction, content: PrepSheetContent): Shar
       <h1 dir="auto">${title}</h1>
       <p class="metadata">${formatMenuTotals(t, items)}</p>
     </header>
-    ${renderSection(t('documents.getAhead'), timelineGroups)}
+    ${renderSection(t('lists.getAhead'), timelineGroups)}
     ${formatShoppingSections(t, shoppingList, unitSystem).map(({ heading, rows }) =>
       renderSection(heading, renderPurchasePairs(rows)),
     )}

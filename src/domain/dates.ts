@@ -1,4 +1,6 @@
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** Numbers the device's calendar days, so that a 23-hour or 25-hour day still counts as one. */
 function getLocalDayNumber(time: number): number {

@@ -39,9 +39,7 @@ export function isEditableEntry({ kind }: JournalEntry): boolean {
   return kind === 'made' || kind === 'comment';
 }
 
-const getRecipeSearchText = memoize((recipe: Recipe) => ({
-  name: normalizeSearchText(recipe.name),
-}));
+const getRecipeSearchText = memoize((recipe: Recipe) => normalizeSearchText(recipe.name));
 
 /** Leaves out tombstones and the entries of recipes that this catalog lacks. */
 function buildJournalItems(entries: readonly JournalEntry[]): JournalItem[] {
@@ -49,7 +47,7 @@ function buildJournalItems(entries: readonly JournalEntry[]): JournalItem[] {
   for (const entry of entries) {
     const recipe = findRecipe(entry.recipeId);
     if (!recipe || entry.deleted) continue;
-    const { name } = getRecipeSearchText(recipe);
+    const name = getRecipeSearchText(recipe);
     const searchText = entry.text ? `${name} ${normalizeSearchText(entry.text)}` : name;
     items.push({ entry, recipe, time: getEntryTime(entry), searchText: searchText as SearchText });
   }

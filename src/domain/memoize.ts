@@ -1,5 +1,5 @@
 /** Caches by argument identity and never evicts, so pass only catalog entries or their ids. */
-export function memoize<Key, Value extends object>(
+export function memoize<Key, Value extends object | string>(
   computeValue: (key: Key) => Value,
 ): (key: Key) => Value {
   const valuesByKey = new Map<Key, Value>();

@@ -1,9 +1,7 @@
 import type { TFunction } from 'i18next';
-import { countLocalDaysBetween } from '../domain/dates';
+import { countLocalDaysBetween, MS_PER_MINUTE } from '../domain/dates';
 
 // Dates follow the device's locale and time zone.
-
-const MS_PER_MINUTE = 60_000;
 
 /** "Today", "Yesterday" or "Thursday, December 31", with the year when it is not the current one. */
 export function formatDay(t: TFunction, time: number, currentTime: number): string {

@@ -158,11 +158,11 @@ export function formatShoppingRow(
   const amounts = getPurchaseAmounts(row, unitSystem);
   const equivalent = findPurchaseEquivalent(row, unitSystem);
   const details = [
-    row.isOptional && t('quantities.shopping.optional'),
+    row.isOptional && t('recipes.optional'),
     equivalent && formatAmount(t, equivalent),
     bottleVolumeMl !== ML_PER_UNIT.bottle &&
       t('quantities.shopping.bottleSize', { size: formatBottleSize(t, bottleVolumeMl) }),
-    row.recipes.length > 1 && t('quantities.shopping.recipeCount', { count: row.recipes.length }),
+    row.recipes.length > 1 && t('lists.recipeCount', { count: row.recipes.length }),
   ];
   return {
     name: getNameForAmount(row.ingredient, amounts[0]),

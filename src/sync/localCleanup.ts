@@ -1,8 +1,9 @@
+import { MS_PER_DAY } from '../domain/dates';
 import { getRecordId, getUsedPhotoIds, isTombstone } from '../domain/records';
 import type { StoredRecord } from '../services/storageFormat';
 import type { SyncEngineDependencies } from './syncEngineTypes';
 
-export const TOMBSTONE_RETENTION_MS = 90 * 24 * 60 * 60 * 1000;
+export const TOMBSTONE_RETENTION_MS = 90 * MS_PER_DAY;
 
 export function purgeExpiredTombstones({
   recordRepository,

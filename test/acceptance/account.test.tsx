@@ -5,7 +5,6 @@ import { advanceClock, renderApp, restartApp } from '../app/renderApp';
 import {
   getButton,
   getHeading,
-  matchLabel,
   openTab,
   pressButton,
   queryButton,
@@ -17,6 +16,7 @@ import {
 import { buildRecipeList } from '../builders/records';
 import { MINUTE_MS, SECOND_MS } from '../fakes/fakeClock';
 import { EMAIL } from '../fakes/testDevice';
+import { matchLabel } from '../matchLabel';
 
 /** Ends on the Settings tab, with one synced list. */
 async function renderSignedInApp() {

@@ -9,7 +9,6 @@ import {
   getCheckbox,
   getHeading,
   goBack,
-  matchLabel,
   openList,
   openRecipe,
   openRecipeTool,
@@ -19,6 +18,7 @@ import {
   typeText,
 } from '../app/userActions';
 import { buildRecipeList } from '../builders/records';
+import { matchLabel } from '../matchLabel';
 
 let mockWakeLockCount = 0;
 

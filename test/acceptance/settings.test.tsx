@@ -8,12 +8,12 @@ import { advanceTimers, renderApp, restartApp } from '../app/renderApp';
 import {
   getButton,
   getHeading,
-  matchLabel,
   openRecipe,
   openTab,
   pressButton,
   pressRadio,
 } from '../app/userActions';
+import { matchLabel } from '../matchLabel';
 
 describe('units', () => {
   test.each([

@@ -19,7 +19,6 @@ import {
   getCheckbox,
   getHeading,
   getMenuRecipeNames,
-  matchLabel,
   openList,
   openRecipe,
   openTab,
@@ -33,6 +32,7 @@ import {
 } from '../app/userActions';
 import { buildInventoryItem, buildRecipeList, buildRecipeMark } from '../builders/records';
 import { EMAIL } from '../fakes/testDevice';
+import { matchLabel } from '../matchLabel';
 
 const SAVE_FAILURE_TEXT = /^Couldn’t save that/;
 

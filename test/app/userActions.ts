@@ -1,15 +1,11 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { EMAIL } from '../fakes/testDevice';
+import { matchLabel } from '../matchLabel';
 import type { FakeDevice } from './fakeDevice';
 
 type Name = string | RegExp;
 type TabName = 'Recipes' | 'Can Make' | 'Inventory' | 'Lists' | 'Journal' | 'Settings';
-
-/** Matches a label that is `name`, alone or followed by comma-separated details. */
-export function matchLabel(name: string): RegExp {
-  return new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`);
-}
 
 export const getButton = (name: Name) => screen.getByRole('button', { name });
 export const queryButton = (name: Name) => screen.queryByRole('button', { name });

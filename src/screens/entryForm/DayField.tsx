@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Chip, ToggleChip } from '../../components/Chip';
 import { DatePickerContext } from '../../components/datePicker';
 import { layoutStyles } from '../../components/layoutStyles';
-import { countLocalDaysBetween, subtractLocalDays } from '../../domain/dates';
-import { ONE_MINUTE_MS, useCurrentTime } from '../../hooks/useCurrentTime';
+import { countLocalDaysBetween, subtractLocalDays, MS_PER_MINUTE } from '../../domain/dates';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDay, formatShortDate } from '../../i18n/formatDates';
 
 /** Today and yesterday. */
@@ -20,7 +20,7 @@ interface DayFieldProps {
 export function DayField({ time, onChangeTime }: DayFieldProps): ReactElement {
   const { t } = useTranslation();
   const datePicker = use(DatePickerContext);
-  const currentTime = useCurrentTime(ONE_MINUTE_MS);
+  const currentTime = useCurrentTime(MS_PER_MINUTE);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dayCount = countLocalDaysBetween(time, currentTime);
   const isOtherDay = !SHORTCUT_DAY_COUNTS.includes(dayCount);

@@ -8,11 +8,11 @@ import { layoutStyles } from '../../components/layoutStyles';
 import { keyboardScrollProps, Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/Section';
-import { isSameLocalDay } from '../../domain/dates';
+import { isSameLocalDay, MS_PER_MINUTE } from '../../domain/dates';
 import { DEFAULT_JOURNAL_FILTER, filterJournalItems, type JournalItem } from '../../domain/journal';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useActions, useAppState } from '../../hooks/useAppStore';
-import { ONE_MINUTE_MS, useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatDay } from '../../i18n/formatDates';
 import { spacing } from '../../theme/metrics';
 import { useScreenLayout } from '../../theme/useScreenLayout';
@@ -28,7 +28,7 @@ export function JournalScreen(): ReactElement {
   // The field or chip responds first, and the rows follow in a background render.
   const filter = useDeferredValue(useAppState((state) => state.journalFilter));
   const madeCount = useAppState((state) => state.madeRecipeIds.size);
-  const currentTime = useCurrentTime(ONE_MINUTE_MS);
+  const currentTime = useCurrentTime(MS_PER_MINUTE);
   const items = useMemo(() => filterJournalItems(allItems, filter), [allItems, filter]);
   const listRef = useRef<FlatList<JournalItem>>(null);
   const hasEntries = allItems.length > 0;

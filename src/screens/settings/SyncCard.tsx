@@ -8,9 +8,10 @@ import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { layoutStyles } from '../../components/layoutStyles';
+import { MS_PER_MINUTE } from '../../domain/dates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppState, useAppStore } from '../../hooks/useAppStore';
-import { ONE_MINUTE_MS, useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatElapsedTime } from '../../i18n/formatDates';
 import { joinDetails } from '../../i18n/joinText';
 import type { SyncSnapshot } from '../../sync/syncEngineTypes';
@@ -49,7 +50,7 @@ function SyncStatusCard(): ReactElement {
   const navigation = useAppNavigation();
   const { syncEngine } = useAppStore();
   const sync = useAppState((state) => state.sync);
-  const currentTime = useCurrentTime(ONE_MINUTE_MS);
+  const currentTime = useCurrentTime(MS_PER_MINUTE);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const { error, pendingCount, rejectedCount } = sync;
 

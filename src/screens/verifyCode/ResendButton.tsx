@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton';
+import { MS_PER_SECOND } from '../../domain/dates';
 import { useAppStore } from '../../hooks/useAppStore';
-import { ONE_SECOND_MS, useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatCountdown } from '../../i18n/formatDates';
 import { formatSignInFailure } from '../shared/formatSignInFailure';
 
@@ -18,10 +19,10 @@ interface ResendButtonProps {
 export function ResendButton({ email, onResult }: ResendButtonProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine, actions, services } = useAppStore();
-  const currentTime = useCurrentTime(ONE_SECOND_MS);
+  const currentTime = useCurrentTime(MS_PER_SECOND);
   const [sentTime, setSentTime] = useState(currentTime);
   const [isSending, setIsSending] = useState(false);
-  const elapsedSeconds = Math.max(0, Math.floor((currentTime - sentTime) / ONE_SECOND_MS));
+  const elapsedSeconds = Math.max(0, Math.floor((currentTime - sentTime) / MS_PER_SECOND));
   const remainingSeconds = RESEND_INTERVAL_SECONDS - elapsedSeconds;
 
   async function resendCode(): Promise<void> {
