@@ -49,6 +49,11 @@ export const syncScenarios: Scenario[] = [
         text: 'You’ve been signed out',
         enter: (device) => failSync(device, 401, 'unauthenticated'),
       },
+      {
+        name: 'sign-out-unauthorized',
+        text: 'This device is no longer syncing',
+        enter: (device) => device.pressButtons('Sign out'),
+      },
     ],
   },
   {

@@ -106,6 +106,16 @@ describe('sync status', () => {
 });
 
 describe('sign-out', () => {
+  test('after a 401, warns that the device may hold the only copy', async () => {
+    const { server } = await renderSignedInApp();
+    server.revokeSessions();
+    await syncNow();
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^This device is no longer syncing.*only copy\.$/)).toBeOnTheScreen();
+  });
+
   test('can keep the data', async () => {
     const { tokenStore } = await renderSignedInApp();
     await pressButton('Sign out');
